@@ -1,0 +1,3 @@
+import type { Part } from './part';
+
+export const widget: Part = { name: 'widget', description: 'widget', inputs: [], build() {} };
