@@ -1,0 +1,5 @@
+export * from './activity';
+export * from './auth';
+export * from './member';
+export * from './overview';
+export * from './workspace';
