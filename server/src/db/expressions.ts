@@ -1,0 +1,20 @@
+import { sql, type Expression, type SqlBool } from 'kysely';
+import { searchWords } from '@support/domain';
+
+export { v7 as newId } from 'uuid';
+
+/** Set with every change to a record: `.set({ title, version: nextVersion })`. */
+export const nextVersion = sql<number>`version + 1`;
+
+/** Whether `column`, written with `searchTextOf`, holds every word of `query`. It scans, so suits small tables. */
+export function matchesSearch(column: string, query: string | undefined): Expression<SqlBool> {
+  const tests = searchWords(query ?? '').map(
+    (word) => sql`${sql.ref(column)} like ${`%${word.replace(/[!%_]/g, '!$&')}%`} escape '!'`,
+  );
+  return sql<SqlBool>`(${sql.join([sql`true`, ...tests], sql` and `)})`;
+}
+
+export function isUniqueViolation(error: unknown): boolean {
+  const code = error instanceof Error && 'code' in error ? error.code : undefined;
+  return code === '23505' || code === 'SQLITE_CONSTRAINT_UNIQUE' || code === 'SQLITE_CONSTRAINT_PRIMARYKEY';
+}

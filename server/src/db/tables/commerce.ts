@@ -1,0 +1,1 @@
+export type CommerceTables = Record<never, never>;

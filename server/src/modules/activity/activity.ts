@@ -1,0 +1,32 @@
+import {
+  activityCreated,
+  type ActivityEvent,
+  type ActivityType,
+  type Page,
+  type PageRequest,
+} from '@support/domain';
+import { memberIdOf, type Scope, type Tx } from '../../core';
+import { newId, pageById } from '../../db';
+
+/** `summary` is a whole sentence, such as "Maya resolved the conversation with Ines". It quotes no message. */
+export async function recordActivity(
+  tx: Tx,
+  type: ActivityType,
+  targetId: string,
+  summary: string,
+): Promise<void> {
+  const event = { id: newId(), version: 1, type, actorId: memberIdOf(tx), targetId, summary, at: tx.now };
+  await tx.db
+    .insertInto('activity')
+    .values({ ...event, workspaceId: tx.workspaceId })
+    .execute();
+  tx.emit(activityCreated, event);
+}
+
+export function listActivity({ db, workspaceId }: Scope, request: PageRequest): Promise<Page<ActivityEvent>> {
+  const events = db
+    .selectFrom('activity')
+    .select(['id', 'version', 'type', 'actorId', 'targetId', 'summary', 'at'])
+    .where('workspaceId', '=', workspaceId);
+  return pageById(events, request);
+}

@@ -1,0 +1,17 @@
+import { workspaceApi, type Role } from '@support/domain';
+import { query, userRoute } from '../../http';
+import type { Module } from '../../module';
+import { listMemberships } from './queries';
+
+export { createWorkspace } from './commands';
+export { spendCredit } from './credits';
+export { admitMember, getWorkspace } from './queries';
+
+export const workspacesModule: Module = {
+  routes: [
+    userRoute(workspaceApi.list, listMemberships),
+    query(workspaceApi.get, ({ workspace, actor, standing }) =>
+      Promise.resolve({ ...workspace, memberId: actor.id, role: standing.role as Role }),
+    ),
+  ],
+};

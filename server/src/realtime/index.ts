@@ -1,0 +1,2 @@
+export { admitMemberSockets, handshakeError, type SocketListener } from './members';
+export { createSockets } from './sockets';

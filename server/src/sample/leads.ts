@@ -1,0 +1,2 @@
+import type { SampleShop } from './shop';
+export async function addSampleLeads(_shop: SampleShop): Promise<void> {}
