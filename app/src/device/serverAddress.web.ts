@@ -1,0 +1,3 @@
+export function knownServerAddress(): string | null {
+  return location.origin;
+}

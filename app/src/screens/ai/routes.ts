@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/params';
+
+export type AiParams = Record<never, never>;
+
+export const aiScreens: Screens<AiParams> = {};

@@ -1,0 +1,5 @@
+import type { Screens } from '../../navigation/params';
+
+export type InboxParams = Record<never, never>;
+
+export const inboxScreens: Screens<InboxParams> = {};

@@ -1,0 +1,5 @@
+import type { Customer } from '@support/domain';
+
+export function CustomerOrders(_props: { customer: Customer }) {
+  return null;
+}

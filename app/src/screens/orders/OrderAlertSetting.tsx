@@ -1,0 +1,3 @@
+export function OrderAlertSetting() {
+  return null;
+}

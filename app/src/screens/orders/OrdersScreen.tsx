@@ -1,0 +1,9 @@
+import { Page } from '../shell/Page';
+
+export function OrdersScreen() {
+  return (
+    <Page isArea title="Orders">
+      {null}
+    </Page>
+  );
+}

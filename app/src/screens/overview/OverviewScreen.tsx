@@ -1,0 +1,9 @@
+import { Page } from '../shell/Page';
+
+export function OverviewScreen() {
+  return (
+    <Page isArea title="Overview">
+      {null}
+    </Page>
+  );
+}

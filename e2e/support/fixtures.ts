@@ -1,0 +1,31 @@
+import { test as base, type Page } from '@playwright/test';
+import type { Role } from '@support/domain';
+import { SAMPLE_SHOP } from './api';
+import { startStandIn, type Program } from './program';
+
+export { expect } from '@playwright/test';
+
+/** Each test has a stand-in of its own, and `page.goto('/app/…')` leads there. */
+export const test = base.extend<{ standIn: Program }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+  standIn: async ({}, use) => {
+    const standIn = await startStandIn();
+    await use(standIn);
+    await standIn.stop('SIGKILL');
+  },
+  baseURL: ({ standIn }, use) => use(standIn.url),
+});
+
+/** Opens `/app/<path>` and signs in to the stand-in. */
+export async function signIn(
+  page: Page,
+  role: Role,
+  { path = '', workspace = SAMPLE_SHOP } = {},
+): Promise<void> {
+  await page.goto(`/app/${path}`);
+  await page.getByRole('button', { name: `Sign in as ${role}` }).click();
+  await page.getByRole('button', { name: workspace }).click();
+}
+
+/** Text on the screen in view. Covered screens stay in the page, hidden. */
+export const shown = (page: Page, text: string | RegExp) => page.getByText(text).filter({ visible: true });
