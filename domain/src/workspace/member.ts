@@ -1,8 +1,8 @@
-import type { Role } from '../access';
+import { ROLES, type Role } from '../access';
 import { byId, type Collection, type Page, type Removal, type Versioned } from '../contract/collection';
 import { endpoint } from '../contract/endpoint';
 import { liveEvent } from '../contract/event';
-import { pageQuery } from '../inputs';
+import { choice, flag, form, optionalText, pageQuery } from '../inputs';
 
 export interface Member extends Versioned {
   workspaceId: string;
@@ -10,7 +10,11 @@ export interface Member extends Versioned {
   email: string;
   role: Role;
   notifyNewOrders: boolean;
+  /** It belongs to one device's sign-in, so only the answer to that device's `updateMe` holds it. */
+  pushToken?: string | null;
 }
+
+export const roleField = choice('Role', ROLES).defined('Role is required');
 
 export const memberUpdated = liveEvent<Member>('member.updated', 'workspace.read');
 export const memberRemoved = liveEvent<Removal>('member.removed', 'workspace.read');
@@ -23,6 +27,29 @@ export const memberApi = {
     summary: 'List the members',
     query: pageQuery,
   }).returns<Page<Member>>(),
+  updateMe: endpoint({
+    method: 'PATCH',
+    path: '/members/me',
+    access: 'workspace.read',
+    summary: "Change your own alerts, or this sign-in's push token",
+    body: form({
+      notifyNewOrders: flag('New-order notifications'),
+      pushToken: optionalText('Push token', 4096),
+    }),
+  }).returns<Member>(),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/members/:id',
+    access: 'workspace.manage',
+    summary: "Change a member's role. The last owner stays one",
+    body: form({ role: roleField }),
+  }).returns<Member>(),
+  remove: endpoint({
+    method: 'DELETE',
+    path: '/members/:id',
+    access: 'workspace.manage',
+    summary: 'Remove a member. The last owner stays',
+  }).returns<Removal>(),
 };
 
 export const members: Collection<Member> = {

@@ -1,7 +1,8 @@
-import type { Feature, Role } from '../access';
+import { FEATURES, type Feature, type Role } from '../access';
 import type { Page, Versioned } from '../contract/collection';
 import { endpoint } from '../contract/endpoint';
 import { liveEvent } from '../contract/event';
+import { choice, form, listOf, requiredText, wholeNumber } from '../inputs';
 
 export interface Workspace extends Versioned {
   name: string;
@@ -26,6 +27,49 @@ export function creditsLeft({ creditsTotal, creditsUsed }: Workspace): number {
   return Math.max(0, creditsTotal - creditsUsed);
 }
 
+export const FEATURE_NAMES: Record<Feature, string> = {
+  inbox: 'Inbox',
+  ai: 'AI suggestions',
+  products: 'Products',
+  orders: 'Orders',
+  pos: 'Point of sale',
+  leads: 'Leads',
+};
+
+function isTimeZone(timeZone: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const name = requiredText('Workspace name', 80);
+const timeZone = requiredText('Time zone', 64).test(
+  'timeZone',
+  'Time zone must be a name such as Europe/Berlin',
+  (value) => !value || isTimeZone(value),
+);
+const currency = requiredText('Currency', 16)
+  .transform((value: unknown) => (typeof value === 'string' ? value.toUpperCase() : value))
+  .test(
+    'currency',
+    'Currency must be a code such as EUR',
+    (value) => !value || Intl.supportedValuesOf('currency').includes(value),
+  );
+
+export const workspaceInput = form({ name, currency, timeZone });
+
+/** The currency is missing on purpose: every stored price counts in it. */
+export const workspaceSettingsInput = form({
+  name,
+  timeZone,
+  creditsTotal: wholeNumber('Credit allowance').defined('Credit allowance is required'),
+});
+
+const feature = choice('Feature', FEATURES).defined();
+
 export const workspaceUpdated = liveEvent<Workspace>('workspace.updated', 'workspace.read');
 
 export const workspaceApi = {
@@ -40,5 +84,21 @@ export const workspaceApi = {
     path: '',
     access: 'workspace.read',
     summary: 'Read the workspace, with its credits and your role',
+  }).returns<Membership>(),
+  update: endpoint({
+    method: 'PATCH',
+    path: '',
+    access: 'workspace.manage',
+    summary: "Change the workspace's name, time zone, features or credit allowance",
+    body: workspaceSettingsInput
+      .partial()
+      .shape({ enabledFeatures: listOf('Features', feature, FEATURES.length) }),
+  }).returns<Workspace>(),
+  create: endpoint({
+    method: 'POST',
+    path: '/workspaces',
+    access: 'user',
+    summary: 'Create another workspace, as someone who already owns one',
+    body: workspaceInput,
   }).returns<Membership>(),
 };

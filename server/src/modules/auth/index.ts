@@ -3,7 +3,7 @@ import { userRoute } from '../../http';
 import type { Module } from '../../module';
 import { endSession } from './sessions';
 
-export { identify, liveSession, openSession } from './sessions';
+export { identify, liveSession, openSession, setPushToken } from './sessions';
 export { createUser } from './users';
 
 export const authModule: Module = {

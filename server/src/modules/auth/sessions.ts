@@ -35,3 +35,11 @@ export async function endSession({ db, services }: Runtime, sessionId: string): 
   await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
   services.io.in(rooms.session(sessionId)).disconnectSockets();
 }
+
+export async function setPushToken(
+  { db }: Runtime,
+  sessionId: string,
+  pushToken: string | null,
+): Promise<void> {
+  await db.updateTable('sessions').set({ pushToken }).where('id', '=', sessionId).execute();
+}

@@ -1,6 +1,12 @@
 import { addMonths } from 'date-fns/addMonths';
-import { FEATURES, type Workspace } from '@support/domain';
-import type { Tx } from '../../core';
+import { FEATURE_NAMES, FEATURES, workspaceUpdated, type Workspace } from '@support/domain';
+import { defineSignal, readmit, rooms, type Tx } from '../../core';
+import { nextVersion } from '../../db';
+import { recordActivity } from '../activity';
+
+type WorkspacePatch = Partial<Pick<Workspace, 'name' | 'timeZone' | 'enabledFeatures' | 'creditsTotal'>>;
+
+export const workspaceChanged = defineSignal<{ before: Workspace; after: Workspace }>('workspace.changed');
 
 const STARTING_CREDITS = 10_000;
 
@@ -24,4 +30,46 @@ export function createWorkspace(
     })
     .returningAll()
     .executeTakeFirstOrThrow();
+}
+
+function describeFeatureChanges(before: Workspace, after: Workspace): string[] {
+  return FEATURES.flatMap((feature) => {
+    const isOn = after.enabledFeatures.includes(feature);
+    return isOn === before.enabledFeatures.includes(feature)
+      ? []
+      : `turned ${isOn ? 'on' : 'off'} ${FEATURE_NAMES[feature]}`;
+  });
+}
+
+function describeSettingChanges(before: Workspace, { name, timeZone, creditsTotal }: Workspace): string[] {
+  return [
+    name !== before.name && `renamed the workspace to “${name}”`,
+    timeZone !== before.timeZone && `set the time zone to ${timeZone}`,
+    creditsTotal !== before.creditsTotal &&
+      `set the credit allowance to ${creditsTotal.toLocaleString('en-US')}`,
+  ].filter((change) => change !== false);
+}
+
+export async function updateWorkspace(
+  tx: Tx,
+  { enabledFeatures, ...patch }: WorkspacePatch,
+): Promise<Workspace> {
+  const update = tx.db.updateTable('workspaces').where('id', '=', tx.workspaceId).returningAll();
+  // An update locks the row as `forUpdate()` would, without also holding up every insert that refers to it.
+  const before = await update.set({ version: nextVersion }).executeTakeFirstOrThrow();
+  const features = FEATURES.filter((feature) =>
+    (enabledFeatures ?? before.enabledFeatures).includes(feature),
+  );
+  const after = await update
+    .set({ ...patch, enabledFeatures: JSON.stringify(features) })
+    .executeTakeFirstOrThrow();
+
+  const featureChanges = describeFeatureChanges(before, after);
+  for (const change of [...describeSettingChanges(before, after), ...featureChanges]) {
+    await recordActivity(tx, 'workspace.changed', after.id, `${tx.actor.name} ${change}`);
+  }
+  await tx.raise(workspaceChanged, { before, after });
+  tx.emit(workspaceUpdated, after);
+  if (featureChanges.length > 0) readmit(tx, rooms.workspace(after.id));
+  return after;
 }

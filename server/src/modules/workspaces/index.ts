@@ -1,9 +1,10 @@
 import { workspaceApi, type Role } from '@support/domain';
-import { query, userRoute } from '../../http';
+import { command, query, userRoute } from '../../http';
 import type { Module } from '../../module';
+import { updateWorkspace } from './commands';
 import { listMemberships } from './queries';
 
-export { createWorkspace } from './commands';
+export { createWorkspace, workspaceChanged } from './commands';
 export { spendCredit } from './credits';
 export { admitMember, getWorkspace } from './queries';
 
@@ -13,5 +14,6 @@ export const workspacesModule: Module = {
     query(workspaceApi.get, ({ workspace, actor, standing }) =>
       Promise.resolve({ ...workspace, memberId: actor.id, role: standing.role as Role }),
     ),
+    command(workspaceApi.update, (tx, { body }) => updateWorkspace(tx, body)),
   ],
 };

@@ -1,0 +1,5 @@
+import { Page } from '../shell/Page';
+
+export function ActivityScreen() {
+  return <Page title="Activity">{null}</Page>;
+}
