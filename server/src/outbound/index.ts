@@ -1,0 +1,3 @@
+export { AddressRefused } from './addresses';
+export { guardedHttp } from './http';
+export { pinHost, type PinnedHost } from './pinHost';
