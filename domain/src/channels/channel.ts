@@ -1,6 +1,8 @@
 import type { Versioned } from '../contract/collection';
 
-export const CHANNEL_TYPES = ['web_chat', 'email', 'whatsapp', 'messenger', 'instagram'] as const;
+/** These reach their network through a gateway that the team runs. */
+export const GATEWAY_TYPES = ['whatsapp', 'messenger', 'instagram'] as const;
+export const CHANNEL_TYPES = ['web_chat', 'email', ...GATEWAY_TYPES] as const;
 export type ChannelType = (typeof CHANNEL_TYPES)[number];
 export type ChannelStatus = 'connected' | 'disabled' | 'error';
 
@@ -19,3 +21,5 @@ export interface Channel extends Versioned {
   /** Why the status is `error`. */
   statusReason: string | null;
 }
+
+export const isGateway = (type: ChannelType): boolean => GATEWAY_TYPES.some((gateway) => gateway === type);

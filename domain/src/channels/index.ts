@@ -1,1 +1,4 @@
+export * from './api';
 export * from './channel';
+export * from './gateway';
+export * from './mailbox';
