@@ -1,7 +1,5 @@
 import { endpoint } from '../contract/endpoint';
-
-export const MAX_FILE_BYTES = 10 * 1024 * 1024;
-export const MAX_ATTACHMENTS = 10;
+import { MAX_FILE_BYTES } from './limits';
 
 export interface Attachment {
   id: string;
@@ -35,3 +33,4 @@ export const attachmentApi = {
     summary: 'Download a small copy of a photo',
   }).returns<unknown>(),
 };
+export { MAX_ATTACHMENTS, MAX_FILE_BYTES } from './limits';

@@ -3,7 +3,8 @@ import type { Collection, Page, Versioned } from '../contract/collection';
 import { endpoint } from '../contract/endpoint';
 import { liveEvent } from '../contract/event';
 import { choice, form, listOf, pageQuery, recordId, text } from '../inputs';
-import { MAX_ATTACHMENTS, type Attachment } from './attachment';
+import type { Attachment } from './attachment';
+import { MAX_ATTACHMENTS, MAX_MESSAGE_LENGTH } from './limits';
 
 /** `event` is a team-only line in the thread, such as "Maya assigned this to Sam". */
 export type MessageKind = 'customer' | 'reply' | 'note' | 'ai_reply' | 'event';
@@ -11,8 +12,6 @@ export type SendState = 'sending' | 'sent' | 'failed';
 
 export const COMPOSER_MODES = ['reply', 'note'] as const;
 export type ComposerMode = (typeof COMPOSER_MODES)[number];
-
-export const MAX_MESSAGE_LENGTH = 20_000;
 
 export interface Message extends Versioned {
   conversationId: string;
@@ -43,10 +42,13 @@ export interface CustomerMessage extends Pick<
   kind: (typeof CUSTOMER_KINDS)[number];
 }
 
+/** Of any version: yup's own rule stops at 5. */
+const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/i;
+
 /** A message's text and files, from a member or a visitor. One of the two must be there. */
 export const messageContent = form({
   /** Made by the sender, so that a second try can never store a second copy. */
-  id: recordId('Id').uuid('Id must be a UUID'),
+  id: recordId('Id').matches(UUID, 'Id must be a UUID'),
   body: text('A message', MAX_MESSAGE_LENGTH).test(
     'content',
     'Write a message first',
@@ -104,3 +106,4 @@ export const messages: Collection<Message, { conversationId: string }> = {
   belongs: (message, { conversationId }) => message.conversationId === conversationId,
   sortKey: ({ seq }) => String(seq).padStart(10, '0'),
 };
+export { MAX_MESSAGE_LENGTH } from './limits';

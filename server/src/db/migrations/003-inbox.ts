@@ -1,8 +1,8 @@
-import type { Kysely } from 'kysely';
+import { sql, type Kysely } from 'kysely';
 import { partOf, required, schemaTools } from './builder';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  const { types, recordTable, index } = schemaTools(db);
+  const { types, workspaceTable, recordTable, index } = schemaTools(db);
 
   await recordTable('channels')
     .addColumn('type', 'text', required)
@@ -39,7 +39,16 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .execute();
   await index('conversations', ['workspaceId', 'lastMessageAt', 'id']).execute();
   await index('conversations', ['workspaceId', 'status', 'lastMessageAt', 'id']).execute();
-  await index('conversations', ['customerId', 'lastMessageAt']).execute();
+  await index('conversations', ['customerId', 'lastMessageAt', 'id']).execute();
+  await index('conversations', ['workspaceId', 'assigneeId', 'lastMessageAt', 'id'])
+    .where(sql.ref('status'), '<>', 'resolved')
+    .execute();
+
+  await workspaceTable('conversationTallies')
+    .addColumn('bucket', 'text', required)
+    .addColumn('total', 'integer', required)
+    .execute();
+  await index('conversationTallies', ['workspaceId', 'bucket']).execute();
 
   await recordTable('messages')
     .addColumn('conversationId', types.id, partOf('conversations'))
@@ -57,6 +66,29 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('original', 'text')
     .execute();
   await index('messages', ['conversationId', 'seq']).unique().execute();
+
+  await workspaceTable('attachments')
+    .addColumn('conversationId', types.id, required)
+    .addColumn('messageId', types.id)
+    .addColumn('uploaderId', types.id, required)
+    .addColumn('details', types.json, required)
+    .addColumn('fileId', types.id, required)
+    .addColumn('thumbnailId', types.id)
+    .addColumn('createdAt', types.time, required)
+    .execute();
+  await index('attachments', ['createdAt']).where(sql.ref('messageId'), 'is', null).execute();
+
+  await workspaceTable('visitors')
+    .addColumn('channelId', types.id, partOf('channels'))
+    .addColumn('tokenHash', types.id, (column) => column.notNull().unique())
+    .addColumn('name', 'text')
+    .addColumn('email', 'text')
+    .addColumn('conversationId', types.id, required)
+    .addColumn('hasWritten', 'boolean', required)
+    .addColumn('burstStartedAt', types.time, required)
+    .addColumn('burstSize', 'integer', required)
+    .execute();
+  await index('visitors', ['hasWritten', 'burstStartedAt']).execute();
 
   await recordTable('savedReplies')
     .addColumn('title', 'text', required)

@@ -1,5 +1,5 @@
 import type { Attachment, Channel, Conversation, Customer, Message, SavedReply } from '@support/domain';
-import type { Json, RecordRow } from './columns';
+import type { Json, RecordRow, WorkspaceRow } from './columns';
 
 export interface InboxTables {
   /** `assistantId` is the channel's one enabled assistant. */
@@ -12,9 +12,32 @@ export interface InboxTables {
     recipient: string | null;
     lastSeq: number;
   };
+  /** A bucket's count is the sum of its rows. */
+  conversationTallies: WorkspaceRow & { bucket: string; total: number };
   messages: RecordRow<Omit<Message, 'attachments'>> & {
     attachments: Json<Attachment[]>;
     original: string | null;
+  };
+  attachments: WorkspaceRow & {
+    conversationId: string;
+    /** Null until a message carries it. */
+    messageId: string | null;
+    uploaderId: string;
+    details: Json<Attachment>;
+    fileId: string;
+    thumbnailId: string | null;
+    createdAt: string;
+  };
+  visitors: WorkspaceRow & {
+    channelId: string;
+    tokenHash: string;
+    name: string | null;
+    email: string | null;
+    /** Reserved at once, so that a socket or an upload can come before the first message. */
+    conversationId: string;
+    hasWritten: boolean;
+    burstStartedAt: string;
+    burstSize: number;
   };
   savedReplies: RecordRow<SavedReply> & { searchText: string };
 }

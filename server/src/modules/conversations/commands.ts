@@ -15,9 +15,12 @@ import { getChannelRow, type ChannelRow } from '../channels';
 import { getMember } from '../members';
 import { getWorkspace } from '../workspaces';
 import { getConversation, lockConversation } from './queries';
+import { conversationOpened } from './signals';
 import { appendMessage, patchConversation, type ConversationPatch } from './store';
+import { retally } from './tallies';
 
 export interface NewConversation {
+  id?: string;
   customer: Customer;
   channel: ChannelRow | null;
   /** The address, number or gateway id that replies go to. */
@@ -31,8 +34,7 @@ async function assistantOn(scope: Scope, channel: ChannelRow | null): Promise<st
 }
 
 export async function openConversation(tx: Tx, input: NewConversation): Promise<Conversation> {
-  const { customer, channel, recipient, subject } = input;
-  const id = newId();
+  const { id = newId(), customer, channel, recipient, subject } = input;
   const assistantId = await assistantOn(tx, channel);
   await tx.db
     .insertInto('conversations')
@@ -55,7 +57,9 @@ export async function openConversation(tx: Tx, input: NewConversation): Promise<
     .execute();
   await recordActivity(tx, 'conversation.opened', id, `A conversation with ${customerLabel(customer)} began`);
   const conversation = await getConversation(tx, id);
+  await retally(tx, undefined, conversation);
   tx.emit(conversationUpdated, conversation);
+  await tx.raise(conversationOpened, conversation);
   return conversation;
 }
 

@@ -45,16 +45,24 @@ export function listCustomerView(
   return fetchPage(query.$narrowType<Narrowed>(), request, ({ seq }) => String(seq));
 }
 
+function findCustomerMessage(scope: Scope, conversationId: string, id: string) {
+  const query = inThread(scope, conversationId)
+    .select(COLUMNS)
+    .where('id', '=', id)
+    .where('kind', 'in', CUSTOMER_KINDS);
+  return query.$narrowType<Narrowed>().executeTakeFirst();
+}
+
 export async function getCustomerMessage(
   scope: Scope,
   conversationId: string,
   id: string,
 ): Promise<CustomerMessage> {
-  const query = inThread(scope, conversationId)
-    .select(COLUMNS)
-    .where('id', '=', id)
-    .where('kind', 'in', CUSTOMER_KINDS);
-  return found(await query.$narrowType<Narrowed>().executeTakeFirst(), 'Message');
+  return found(await findCustomerMessage(scope, conversationId, id), 'Message');
+}
+
+export async function isInCustomerView(scope: Scope, conversationId: string, id: string): Promise<boolean> {
+  return (await findCustomerMessage(scope, conversationId, id)) !== undefined;
 }
 
 /** The address, number or gateway id that replies go to. Null in web chat. */

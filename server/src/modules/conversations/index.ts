@@ -1,20 +1,34 @@
-import { conversationApi, messageApi } from '@support/domain';
-import { command, query } from '../../http';
+import { attachmentApi, conversationApi, messageApi } from '@support/domain';
+import { on } from '../../core';
+import { command, preparedCommand, query } from '../../http';
 import type { Module } from '../../module';
+import { prepareUpload, storeAttachment } from '../attachments';
+import { customerSaved } from '../customers';
+import { memberLeaving } from '../members';
 import { updateConversation } from './commands';
 import { addMessage, getOriginal, listMessages, retryDelivery } from './messages';
-import { getConversation, listConversations } from './queries';
+import { filterConversations, getConversation, pageConversations } from './queries';
+import { announceAgain, unassignAll } from './reactions';
 
 export { assign, changeWithLine, openConversation, setStatus } from './commands';
-export { forCustomer, getCustomerMessage, getRecipient, listCustomerView } from './customerView';
+export {
+  forCustomer,
+  getCustomerMessage,
+  getRecipient,
+  isInCustomerView,
+  listCustomerView,
+} from './customerView';
 export { addMessage, settleDelivery } from './messages';
 export { getConversation, lockConversation } from './queries';
-export { conversationChanged, deliveryWanted, messageAdded } from './signals';
+export { conversationChanged, conversationOpened, deliveryWanted, messageAdded } from './signals';
 export { patchConversation } from './store';
+export { countConversations } from './tallies';
 
 export const conversationsModule: Module = {
   routes: [
-    query(conversationApi.list, (scope, input) => listConversations(scope, input.query)),
+    query(conversationApi.list, (scope, input) =>
+      pageConversations(filterConversations(scope, input.query), input.query),
+    ),
     query(conversationApi.get, (scope, { params }) => getConversation(scope, params.id)),
     command(conversationApi.update, (tx, { params, body }) => updateConversation(tx, params.id, body)),
     query(messageApi.list, (scope, input) => listMessages(scope, input.params.conversationId, input.query)),
@@ -28,5 +42,14 @@ export const conversationsModule: Module = {
     ),
     command(messageApi.retry, (tx, { params }) => retryDelivery(tx, params.conversationId, params.id)),
     query(messageApi.original, (scope, { params }) => getOriginal(scope, params.conversationId, params.id)),
+    preparedCommand(
+      attachmentApi.upload,
+      async (scope, { params, file }) => {
+        await getConversation(scope, params.conversationId);
+        return prepareUpload(file);
+      },
+      (tx, prepared, { params }) => storeAttachment(tx, params.conversationId, prepared),
+    ),
   ],
+  reactions: [on(customerSaved, announceAgain), on(memberLeaving, unassignAll)],
 };

@@ -5,11 +5,12 @@ import {
   type Conversation,
   type ConversationFilter,
   type Page,
+  type PageRequest,
 } from '@support/domain';
 import { found, type Scope, type Tx } from '../../core';
 import { fetchPage, mapPage } from '../../db';
 
-export const selectConversations = ({ db, workspaceId }: Scope) =>
+const selectConversations = ({ db, workspaceId }: Scope) =>
   db
     .selectFrom('conversations')
     .innerJoin('customers', 'customers.id', 'conversations.customerId')
@@ -17,9 +18,9 @@ export const selectConversations = ({ db, workspaceId }: Scope) =>
     .select(['customers.version as customerVersion', 'name', 'email', 'phone', 'isEmailVerified'])
     .where('conversations.workspaceId', '=', workspaceId);
 
-type JoinedRow = InferResult<ReturnType<typeof selectConversations>>[number];
+export type ConversationQuery = ReturnType<typeof selectConversations>;
 
-export function toConversation(row: JoinedRow): Conversation {
+function toConversation(row: InferResult<ConversationQuery>[number]): Conversation {
   const { customerId, name, email, phone, isEmailVerified } = row;
   return {
     id: row.id,
@@ -51,23 +52,41 @@ export async function lockConversation(tx: Tx, id: string): Promise<Conversation
   return toConversation(found(await query.executeTakeFirst(), 'Conversation'));
 }
 
-export async function listConversations(
-  scope: Scope,
-  filter: ConversationFilter,
-): Promise<Page<Conversation>> {
+export async function lockConversations(query: ConversationQuery): Promise<Conversation[]> {
+  const inLockOrder = query.clearOrderBy().orderBy('conversations.id');
+  return (await inLockOrder.forUpdate('conversations').execute()).map(toConversation);
+}
+
+/** Compares a conversation's place in the list with a `sortKey`. */
+export function sortsAt(operator: '<' | '>=', sortKey: string) {
+  const [at, id = ''] = sortKey.split('_');
+  return sql<SqlBool>`("lastMessageAt", conversations.id) ${sql.raw(operator)} (${at}, ${id})`;
+}
+
+/** The list in its order, from the cursor on. It leaves `q` to the search module. */
+export function filterConversations(scope: Scope, filter: ConversationFilter): ConversationQuery {
   const { status, assignee, customerId, cursor } = filter;
-  let query = selectConversations(scope).orderBy('lastMessageAt', 'desc').orderBy('conversations.id', 'desc');
+  let query = selectConversations(scope);
 
   if (status) query = query.where('status', '=', status);
-  else if (assignee) query = query.where('status', '<>', sql.lit('resolved'));
-  if (assignee === UNASSIGNED) query = query.where('assigneeId', 'is', null);
-  else if (assignee) query = query.where('assigneeId', '=', assignee);
-  if (customerId) query = query.where('customerId', '=', customerId);
-  if (cursor) {
-    const [at, id = ''] = cursor.split('_');
-    query = query.where(sql<SqlBool>`("lastMessageAt", conversations.id) < (${at}, ${id})`);
+  if (assignee) {
+    query =
+      assignee === UNASSIGNED
+        ? query.where('assigneeId', 'is', null)
+        : query.where('assigneeId', '=', assignee);
+    // The index by assignee is used only with this very condition, and by PostgreSQL only in this order.
+    if (status !== 'resolved')
+      query = query.where('status', '<>', sql.lit('resolved')).orderBy('assigneeId', 'desc');
   }
+  if (customerId) query = query.where('customerId', '=', customerId);
+  if (cursor) query = query.where(sortsAt('<', cursor));
+  return query.orderBy('lastMessageAt', 'desc').orderBy('conversations.id', 'desc');
+}
 
-  const page = await fetchPage(query, filter, (row) => conversations.sortKey(toConversation(row)));
+export async function pageConversations(
+  query: ConversationQuery,
+  request: PageRequest,
+): Promise<Page<Conversation>> {
+  const page = await fetchPage(query, request, (row) => conversations.sortKey(toConversation(row)));
   return mapPage(page, toConversation);
 }

@@ -8,6 +8,8 @@ export const messageAdded = defineSignal<{
   suggestionId?: string;
 }>('message.added');
 
+export const conversationOpened = defineSignal<Conversation>('conversation.opened');
+
 export const conversationChanged = defineSignal<{ before: Conversation; after: Conversation }>(
   'conversation.changed',
 );

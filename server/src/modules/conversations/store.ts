@@ -8,7 +8,9 @@ import {
 } from '@support/domain';
 import type { Tx } from '../../core';
 import { newId, nextVersion, type Tables } from '../../db';
+import { markAttached, takeUploads } from '../attachments';
 import { conversationChanged, messageAdded } from './signals';
+import { retally } from './tallies';
 
 const PREVIEW_LENGTH = 140;
 
@@ -18,6 +20,8 @@ export type NewMessage = Pick<Message, 'kind' | 'body'> &
   Partial<Pick<Message, 'id' | 'authorId' | 'authorName' | 'attachments' | 'sendState' | 'isAutomatic'>> & {
     /** A mail's whole text, when `body` is only its new part. */
     original?: string | null;
+    /** The sender's own uploads. A channel that has stored the files itself gives `attachments`. */
+    attachmentIds?: string[];
     suggestionId?: string;
   };
 
@@ -29,6 +33,7 @@ async function write(tx: Tx, before: Conversation, patch: ConversationPatch, mes
     .returning(['version', 'lastSeq'])
     .executeTakeFirstOrThrow();
   const after: Conversation = { ...before, ...patch, version };
+  await retally(tx, before, after);
   await tx.raise(conversationChanged, { before, after });
   tx.emit(conversationUpdated, after);
   return { after, lastSeq };
@@ -52,10 +57,11 @@ export async function appendMessage(
   input: NewMessage,
   patch: ConversationPatch = {},
 ) {
+  const attachments = input.attachments ?? (await takeUploads(tx, before.id, input.attachmentIds ?? []));
   const { after: conversation, lastSeq } = await write(
     tx,
     before,
-    { ...latestOf(input, tx.now), ...patch },
+    { ...latestOf({ ...input, attachments }, tx.now), ...patch },
     1,
   );
   const message: Message = {
@@ -67,7 +73,7 @@ export async function appendMessage(
     body: input.body,
     authorId: input.authorId ?? null,
     authorName: input.authorName ?? null,
-    attachments: input.attachments ?? [],
+    attachments,
     createdAt: tx.now,
     sendState: input.sendState ?? 'sent',
     failureReason: null,
@@ -83,6 +89,7 @@ export async function appendMessage(
       original: input.original,
     })
     .execute();
+  await markAttached(tx, message);
   tx.emit(messageCreated, message);
   await tx.raise(messageAdded, { conversation, message, suggestionId: input.suggestionId });
   return { conversation, message };

@@ -1,3 +1,16 @@
+import { on } from '../../core';
+import { periodically } from '../../jobs';
 import type { Module } from '../../module';
+import { messageAdded } from '../conversations';
+import { routes } from './routes';
+import { admitVisitorSockets, tellVisitor } from './sockets';
+import { forgetSilentVisitors } from './visitors';
 
-export const webChatModule: Module = {};
+export const webChatModule: Module = {
+  routes,
+  reactions: [on(messageAdded, tellVisitor)],
+  plugin(_app, runtime) {
+    admitVisitorSockets(runtime);
+  },
+  start: periodically(60 * 60_000, forgetSilentVisitors),
+};
