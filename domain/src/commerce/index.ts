@@ -1,1 +1,9 @@
-export {};
+export * from './apiKey';
+export * from './cart';
+export * from './codes';
+export * from './day';
+export * from './money';
+export * from './order';
+export * from './orderApi';
+export * from './product';
+export * from './stock';

@@ -1,7 +1,7 @@
 import type { Gate } from '../http';
 import type { Module } from '../module';
 import { activityModule } from './activity';
-import { apiKeysModule } from './api-keys';
+import { admitShop, apiKeysModule, isApiKey } from './api-keys';
 import { assistantsModule } from './assistants';
 import { attachmentsModule } from './attachments';
 import { authModule, identify } from './auth';
@@ -54,4 +54,8 @@ export const modules: Module[] = [
   leadsModule,
 ];
 
-export const gate: Gate = { identify, admit: admitMember };
+export const gate: Gate = {
+  identify,
+  admit: (runtime, token, workspaceId) =>
+    (isApiKey(token) ? admitShop : admitMember)(runtime, token, workspaceId),
+};
