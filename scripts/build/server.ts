@@ -1,3 +1,5 @@
+import { cpSync } from 'node:fs';
+import { join } from 'node:path';
 import { build } from 'esbuild';
 import { ROOT, type Part } from './part';
 
@@ -17,5 +19,6 @@ export const server: Part = {
       platform: 'node',
       outdir,
     });
+    cpSync(join(ROOT, 'server/src/pages/templates'), join(outdir, 'templates'), { recursive: true });
   },
 };

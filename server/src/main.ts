@@ -1,11 +1,5 @@
+import { serve } from './cli/serve';
 import { readConfig } from './config';
-import { runUntilStopped } from './process';
-import { startServer } from './server';
+import { reportFailure } from './process';
 
-await runUntilStopped(async () => {
-  const config = readConfig(process.env);
-  const server = await startServer(config);
-  console.log(`Support Workspace is running at ${server.services.origin()}`);
-  console.log(`Data folder: ${config.dataDir}`);
-  return server;
-});
+await reportFailure(() => serve(readConfig(process.env)));

@@ -1,12 +1,16 @@
 import { StartupError } from './startupError';
 
-/** Starts a server for the life of the process, and drains it on SIGINT or SIGTERM. */
-export async function runUntilStopped(start: () => Promise<{ close(): Promise<void> }>): Promise<void> {
+/** Runs a program's work. A fault that the operator can mend ends it with one line, any other with its stack. */
+export async function reportFailure(work: () => Promise<void>): Promise<void> {
   try {
-    const server = await start();
-    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.close());
+    await work();
   } catch (error) {
     console.error(error instanceof StartupError ? error.message : error);
     process.exit(1);
   }
+}
+
+/** Drains the server on SIGINT or SIGTERM. */
+export function stopOnSignal(server: { close(): Promise<void> }): void {
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void server.close());
 }

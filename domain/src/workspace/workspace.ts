@@ -3,6 +3,7 @@ import type { Page, Versioned } from '../contract/collection';
 import { endpoint } from '../contract/endpoint';
 import { liveEvent } from '../contract/event';
 import { choice, form, listOf, requiredText, wholeNumber } from '../inputs';
+import { currencyField, timeZoneField } from './region';
 
 export interface Workspace extends Versioned {
   name: string;
@@ -36,35 +37,18 @@ export const FEATURE_NAMES: Record<Feature, string> = {
   leads: 'Leads',
 };
 
-function isTimeZone(timeZone: string): boolean {
-  try {
-    new Intl.DateTimeFormat('en', { timeZone });
-    return true;
-  } catch {
-    return false;
-  }
-}
+export const workspaceNameField = requiredText('Workspace name', 80);
 
-const name = requiredText('Workspace name', 80);
-const timeZone = requiredText('Time zone', 64).test(
-  'timeZone',
-  'Time zone must be a name such as Europe/Berlin',
-  (value) => !value || isTimeZone(value),
-);
-const currency = requiredText('Currency', 16)
-  .transform((value: unknown) => (typeof value === 'string' ? value.toUpperCase() : value))
-  .test(
-    'currency',
-    'Currency must be a code such as EUR',
-    (value) => !value || Intl.supportedValuesOf('currency').includes(value),
-  );
-
-export const workspaceInput = form({ name, currency, timeZone });
+export const workspaceInput = form({
+  name: workspaceNameField,
+  currency: currencyField,
+  timeZone: timeZoneField,
+});
 
 /** The currency is missing on purpose: every stored price counts in it. */
 export const workspaceSettingsInput = form({
-  name,
-  timeZone,
+  name: workspaceNameField,
+  timeZone: timeZoneField,
   creditsTotal: wholeNumber('Credit allowance').defined('Credit allowance is required'),
 });
 

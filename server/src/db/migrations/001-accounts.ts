@@ -17,6 +17,19 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('expiresAt', types.time, required)
     .execute();
   await index('sessions', ['userId']).execute();
+  await index('sessions', ['expiresAt']).execute();
+
+  await table('oneTimeCodes')
+    .addColumn('purpose', 'text', required)
+    .addColumn('userId', types.id, (column) => column.references('users.id').onDelete('cascade'))
+    .addColumn('codeChallenge', 'text')
+    .addColumn('expiresAt', types.time, required)
+    .execute();
+
+  await table('passwordAttempts')
+    .addColumn('count', 'integer', required)
+    .addColumn('expiresAt', types.time, required)
+    .execute();
 
   await table('workspaces')
     .addColumn('version', 'integer', (column) => column.notNull().defaultTo(1))
@@ -37,6 +50,15 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .execute();
   await index('members', ['userId', 'workspaceId']).unique().execute();
   await index('members', ['workspaceId', 'id']).execute();
+
+  await recordTable('invitations')
+    .addColumn('inviterId', types.id, partOf('members'))
+    .addColumn('tokenHash', types.id, (column) => column.notNull().unique())
+    .addColumn('email', 'text', required)
+    .addColumn('role', 'text', required)
+    .addColumn('expiresAt', types.time, required)
+    .execute();
+  await index('invitations', ['workspaceId', 'id']).execute();
 
   await recordTable('activity')
     .addColumn('type', 'text', required)

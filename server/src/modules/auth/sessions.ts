@@ -31,9 +31,28 @@ export async function identify(runtime: Runtime, token: string): Promise<SignIn>
   return { sessionId, user };
 }
 
-export async function endSession({ db, services }: Runtime, sessionId: string): Promise<void> {
-  await db.deleteFrom('sessions').where('id', '=', sessionId).execute();
-  services.io.in(rooms.session(sessionId)).disconnectSockets();
+export function closeSockets({ services }: Runtime, sessionIds: string[]): void {
+  // With no room named, Socket.IO would close every socket.
+  if (sessionIds.length > 0) services.io.in(sessionIds.map(rooms.session)).disconnectSockets();
+}
+
+export async function endSession(runtime: Runtime, sessionId: string): Promise<void> {
+  await runtime.db.deleteFrom('sessions').where('id', '=', sessionId).execute();
+  closeSockets(runtime, [sessionId]);
+}
+
+/** Also closes the sockets of sessions that the command line ended, which that process cannot reach. */
+export async function sweepExpired(runtime: Runtime): Promise<void> {
+  const { db } = runtime;
+  const now = new Date().toISOString();
+  const ended = await db.deleteFrom('sessions').where('expiresAt', '<=', now).returning('id').execute();
+  closeSockets(
+    runtime,
+    ended.map(({ id }) => id),
+  );
+  for (const table of ['oneTimeCodes', 'passwordAttempts'] as const) {
+    await db.deleteFrom(table).where('expiresAt', '<=', now).execute();
+  }
 }
 
 export async function setPushToken(

@@ -12,3 +12,11 @@ export function createUser(
     .returning(['id', 'name', 'email'])
     .executeTakeFirstOrThrow();
 }
+
+export function findUser({ db }: Pick<Runtime, 'db'>, email: string) {
+  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
+export async function hasUsers({ db }: Runtime): Promise<boolean> {
+  return (await db.selectFrom('users').select('id').limit(1).executeTakeFirst()) !== undefined;
+}

@@ -10,6 +10,7 @@ import { conflict, defineSignal, forbidden, readmit, rooms, type CallerTx, type 
 import { newId, nextVersion } from '../../db';
 import { recordActivity } from '../activity';
 import { setPushToken } from '../auth';
+import { revokeInvitationsBy } from './invitations';
 import { getMember } from './queries';
 
 /** Raised before a member's row is deleted, so that what points to it can let go. */
@@ -76,6 +77,7 @@ export async function changeRole(tx: Tx, id: string, role: Role): Promise<Member
 
   const summary = `${tx.actor.name} changed the role of ${member.name} to ${ROLE_NAMES[role]}`;
   await recordActivity(tx, 'member.roleChanged', id, summary);
+  await revokeInvitationsBy(tx, id);
   const changed = await changeMember(tx, id, { role });
   readmit(tx, rooms.member(id));
   return changed;
@@ -92,6 +94,7 @@ export async function removeMember(tx: Tx, id: string): Promise<Removal> {
     id,
     `${tx.actor.name} removed ${member.name} from the workspace`,
   );
+  await revokeInvitationsBy(tx, id);
   await tx.raise(memberLeaving, member);
   await tx.db.deleteFrom('members').where('id', '=', id).execute();
   tx.emit(memberRemoved, { id });

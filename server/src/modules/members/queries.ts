@@ -2,7 +2,7 @@ import type { Member, Page, PageRequest } from '@support/domain';
 import { found, type Scope } from '../../core';
 import { pageById } from '../../db';
 
-const selectMembers = ({ db, workspaceId }: Scope) =>
+export const selectMembers = ({ db, workspaceId }: Scope) =>
   db
     .selectFrom('members')
     .innerJoin('users', 'users.id', 'members.userId')

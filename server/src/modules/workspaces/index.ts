@@ -1,12 +1,14 @@
 import { workspaceApi, type Role } from '@support/domain';
 import { command, query, userRoute } from '../../http';
+import { periodically } from '../../jobs';
 import type { Module } from '../../module';
 import { updateWorkspace } from './commands';
+import { renewDueCredits } from './credits';
 import { listMemberships } from './queries';
 
 export { createWorkspace, workspaceChanged } from './commands';
 export { spendCredit } from './credits';
-export { admitMember, getWorkspace } from './queries';
+export { admitMember, getWorkspace, listMemberships } from './queries';
 
 export const workspacesModule: Module = {
   routes: [
@@ -16,4 +18,5 @@ export const workspacesModule: Module = {
     ),
     command(workspaceApi.update, (tx, { body }) => updateWorkspace(tx, body)),
   ],
+  start: periodically(60_000, renewDueCredits),
 };

@@ -1,0 +1,3 @@
+export function linkedWorkspaceId(): string | null {
+  return new URLSearchParams(location.search).get('workspace');
+}
