@@ -1,6 +1,7 @@
 import { builtinModules } from 'node:module';
 import expo from 'eslint-config-expo/flat.js';
 import { defineConfig, globalIgnores } from 'eslint/config';
+import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 const TESTS = ['**/*.test.{ts,tsx}', '**/*.spec.ts'];
@@ -49,6 +50,11 @@ export default defineConfig(
       'expo/no-dynamic-env-var': 'off',
       'expo/no-env-var-destructuring': 'off',
     },
+  },
+  {
+    files: ['app/*.js', 'app/testing/**'],
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
 
   importsOf(['domain/**'], ban(String.raw`^(?!yup$|\.)`, 'The domain imports yup only.'), otherPackages),

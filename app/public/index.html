@@ -25,6 +25,9 @@
       textarea {
         outline: none;
       }
+      textarea {
+        field-sizing: content;
+      }
     </style>
   </head>
   <body>

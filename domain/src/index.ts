@@ -6,6 +6,7 @@ export * from './contract';
 export * from './inbox';
 export * from './inputs';
 export * from './leads';
+export * from './links';
 export * from './palette';
 export * from './text';
 export * from './workspace';

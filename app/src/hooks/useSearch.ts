@@ -12,3 +12,5 @@ export function useSearch() {
   }, [text]);
   return { q: (text && settled) || undefined, field: { value: text, onChangeText: setText } };
 }
+
+export type Search = ReturnType<typeof useSearch>;

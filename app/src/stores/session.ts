@@ -10,7 +10,9 @@ import {
   type Workspace,
 } from '@support/domain';
 import { createClient, type Client } from '../api/client';
+import { eraseDownloads } from '../device/downloads';
 import { openHostedSignIn, takeReturnedGrant } from '../device/hostedSignIn';
+import { linkedWorkspaceId } from '../device/linkedWorkspace';
 import { eraseOfflineCopy } from '../device/offlineCopy';
 import { onStoredElsewhere } from '../device/otherWindows';
 import { knownServerAddress } from '../device/serverAddress';
@@ -60,7 +62,7 @@ export function expireSession(token: string | null): void {
 }
 
 async function wipeDevice(): Promise<void> {
-  await Promise.all([wipeDeviceStores(), eraseOfflineCopy()]);
+  await Promise.all([wipeDeviceStores(), eraseOfflineCopy(), eraseDownloads()]);
 }
 
 function keepMemberships(memberships: Membership[]): void {
@@ -118,6 +120,8 @@ export async function loadSession(): Promise<void> {
   // iOS keeps the keychain when an app is removed, so a token can outlive its account and server address.
   useSession.setState({ origin: typed ?? knownServerAddress(), token: useAccount.getState().user && token });
   await signIn(takeReturnedGrant);
+  const linked = linkedWorkspaceId();
+  if (useAccount.getState().memberships.some(({ id }) => id === linked)) chooseWorkspace(linked);
   useSession.setState({ isLoaded: true });
 }
 

@@ -17,6 +17,8 @@ interface RecordListProps<Item> extends Pick<
 > {
   list: ListState<Item>;
   empty: EmptyStateProps;
+  /** Names the filter. Another one starts at its top. */
+  listKey?: string;
   skeleton?: ReactNode;
   /** For `useScrollToTop`. */
   ref?: Ref<FlashListRef<Item>>;
@@ -29,6 +31,7 @@ const STEADY = { autoscrollToTopThreshold: 40 };
 /** A paged list with its loading, failed and empty states, and pull-to-refresh. */
 export function RecordList<Item extends { id: string }>({
   list,
+  listKey,
   empty,
   skeleton,
   ...rest
@@ -44,6 +47,7 @@ export function RecordList<Item extends { id: string }>({
     <Loaded from={list} skeleton={skeleton}>
       {(items) => (
         <FlashList
+          key={listKey}
           data={items}
           keyExtractor={keyOf}
           maintainVisibleContentPosition={STEADY}

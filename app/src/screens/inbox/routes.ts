@@ -1,5 +1,25 @@
 import type { Screens } from '../../navigation/params';
+import { ConversationScreen } from './ConversationScreen';
+import { CustomerScreen } from './CustomerScreen';
 
-export type InboxParams = Record<never, never>;
+export type InboxParams = {
+  Conversation: { id: string };
+  Customer: { conversationId: string };
+};
 
-export const inboxScreens: Screens<InboxParams> = {};
+const permission = 'conversations.work';
+
+export const inboxScreens: Screens<InboxParams> = {
+  Conversation: {
+    path: 'conversations/:id',
+    title: 'Conversation',
+    component: ConversationScreen,
+    permission,
+  },
+  Customer: {
+    path: 'conversations/:conversationId/customer',
+    title: 'Customer',
+    component: CustomerScreen,
+    permission,
+  },
+};

@@ -1,0 +1,26 @@
+const UNCOMPILED = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  '@expo',
+  '@shopify/flash-list',
+  '@gorhom',
+  'uuid',
+  'react-error-boundary',
+  'standard-navigation',
+];
+
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  rootDir: __dirname,
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
+  setupFilesAfterEnv: ['<rootDir>/testing/setup.js'],
+  transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
+  // Its Node build, so that requests really reach the stand-in.
+  moduleNameMapper: { '^axios$': require.resolve('axios/dist/node/axios.cjs') },
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 2 };

@@ -1,0 +1,1 @@
+export { pickDocuments as chooseFiles } from './pickFiles';
