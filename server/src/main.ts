@@ -1,5 +1,5 @@
-import { serve } from './cli/serve';
-import { readConfig } from './config';
+#!/usr/bin/env node
+import { runCli } from './cli';
 import { reportFailure } from './process';
 
-await reportFailure(() => serve(readConfig(process.env)));
+await reportFailure(() => runCli(process.argv.slice(2), process.env));
