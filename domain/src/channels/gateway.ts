@@ -1,6 +1,5 @@
 import type { InferType } from 'yup';
-import { MAX_ATTACHMENTS, MAX_FILE_BYTES } from '../inbox/attachment';
-import { MAX_MESSAGE_LENGTH } from '../inbox/message';
+import { MAX_ATTACHMENTS, MAX_FILE_BYTES, MAX_MESSAGE_LENGTH } from '../inbox/limits';
 import { form, listOf, optionalText, rawText, requiredText, text } from '../inputs';
 
 export const gatewayInput = form({

@@ -33,6 +33,7 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('conversationId', types.id, partOf('conversations'))
     .addColumn('seq', 'integer', required)
     .addColumn('mailId', 'text', required)
+    .addColumn('subject', 'text')
     .addColumn('ancestors', types.json, required)
     .addColumn('isOurs', 'boolean', required)
     .execute();

@@ -9,7 +9,7 @@ export interface ChannelTables {
   receipts: { id: string; channelId: string };
   /** How far a mailbox has been read, and by which server. `id` is the channel's. */
   mailboxes: WorkspaceRow & {
-    /** New whenever the settings change. */
+    /** New whenever a member changes the channel, which ends the reading under way. */
     revision: string;
     /** Mail that arrived before this is never looked at. */
     since: string;
@@ -23,6 +23,7 @@ export interface ChannelTables {
     conversationId: string;
     seq: number;
     mailId: string;
+    subject: string | null;
     ancestors: Json<string[]>;
     isOurs: boolean;
   };
