@@ -1,5 +1,23 @@
 import type { Screens } from '../../navigation/params';
+import { LeadScreen, NewLeadScreen } from './LeadScreen';
+import { LeadsScreen } from './LeadsScreen';
 
-export type LeadParams = Record<never, never>;
+export type LeadParams = {
+  Leads: undefined;
+  NewLead: { stage?: string } | undefined;
+  Lead: { id: string };
+};
 
-export const leadScreens: Screens<LeadParams> = {};
+const permission = 'leads.manage';
+
+export const leadScreens: Screens<LeadParams> = {
+  Leads: {
+    path: 'leads',
+    title: 'Leads',
+    component: LeadsScreen,
+    permission,
+    menu: { group: 'Shop', icon: 'person-add-outline' },
+  },
+  NewLead: { path: 'leads/new', title: 'New lead', component: NewLeadScreen, permission },
+  Lead: { path: 'leads/:id', title: 'Lead', component: LeadScreen, permission },
+};

@@ -1,1 +1,6 @@
-export type LeadTables = Record<never, never>;
+import type { Lead } from '@support/domain';
+import type { RecordRow } from './columns';
+
+export interface LeadTables {
+  leads: RecordRow<Lead> & { searchText: string };
+}
