@@ -27,6 +27,12 @@ export const memberApi = {
     summary: 'List the members',
     query: pageQuery,
   }).returns<Page<Member>>(),
+  get: endpoint({
+    method: 'GET',
+    path: '/members/:id',
+    access: 'workspace.read',
+    summary: 'Read a member',
+  }).returns<Member>(),
   updateMe: endpoint({
     method: 'PATCH',
     path: '/members/me',
@@ -55,6 +61,7 @@ export const memberApi = {
 export const members: Collection<Member> = {
   name: 'members',
   list: memberApi.list,
+  get: memberApi.get,
   changedBy: [memberUpdated],
   removedBy: memberRemoved,
   belongs: () => true,

@@ -2,13 +2,17 @@ import type { Screens } from '../../navigation/params';
 import { ActivityScreen } from './ActivityScreen';
 import { BillingScreen } from './BillingScreen';
 import { MembersScreen } from './MembersScreen';
+import { PasswordScreen } from './PasswordScreen';
 import { SettingsScreen } from './SettingsScreen';
+import { MEMBERS_PATH, type WebWorkspaceParams } from './webParams';
+import { webWorkspaceScreens } from './webRoutes';
 
-export type WorkspaceParams = {
+export type WorkspaceParams = WebWorkspaceParams & {
   Activity: undefined;
   Members: undefined;
   Billing: undefined;
   Settings: undefined;
+  Password: undefined;
 };
 
 const group = 'Workspace';
@@ -22,12 +26,13 @@ export const workspaceScreens: Screens<WorkspaceParams> = {
     menu: { group, icon: 'pulse-outline' },
   },
   Members: {
-    path: 'members',
+    path: MEMBERS_PATH,
     title: 'Members',
     component: MembersScreen,
     permission: 'activity.read',
     menu: { group, icon: 'people-outline' },
   },
+  ...webWorkspaceScreens,
   Billing: {
     path: 'billing',
     title: 'Billing status',
@@ -41,5 +46,11 @@ export const workspaceScreens: Screens<WorkspaceParams> = {
     component: SettingsScreen,
     permission: 'workspace.read',
     menu: { group, icon: 'settings-outline' },
+  },
+  Password: {
+    path: 'settings/password',
+    title: 'Change password',
+    component: PasswordScreen,
+    permission: 'workspace.read',
   },
 };

@@ -4,7 +4,7 @@ import { periodically } from '../../jobs';
 import type { Module } from '../../module';
 import { changeRole, removeMember, updateOwnMember } from './commands';
 import { createInvitation, listInvitations, revokeInvitation, sweepInvitations } from './invitations';
-import { listMembers } from './queries';
+import { getMember, listMembers } from './queries';
 
 export { addMember, memberLeaving } from './commands';
 export { findInvitation, INVITATION_PAGE, takeInvitation } from './invitations';
@@ -13,6 +13,7 @@ export { getMember } from './queries';
 export const membersModule: Module = {
   routes: [
     query(memberApi.list, (scope, input) => listMembers(scope, input.query)),
+    query(memberApi.get, (scope, { params }) => getMember(scope, params.id)),
     command(memberApi.updateMe, (tx, { body }) => updateOwnMember(tx, body)),
     command(memberApi.update, (tx, { params, body }) => changeRole(tx, params.id, body.role)),
     command(memberApi.remove, (tx, { params }) => removeMember(tx, params.id)),
