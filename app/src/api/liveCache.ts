@@ -114,7 +114,7 @@ export class LiveCache {
 
   remove<Item extends Versioned, Filter>(collection: Collection<Item, Filter>, id: string): void {
     this.versions.set(`${collection.name} ${id}`, Infinity);
-    this.patchLists(collection, (pages) => withoutRecord(pages, id));
+    this.patchLists(collection, (pages) => withoutRecord(collection, pages, id));
     void this.queries.invalidateQueries({ queryKey: [collection.name, 'record', id] });
   }
 

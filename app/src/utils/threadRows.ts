@@ -26,12 +26,12 @@ function isOneRun(earlier: Message | undefined, later: Message | undefined): boo
 export function toThreadRows(messages: Message[], hasOlder: boolean): ThreadRow[] {
   return messages.map((message, index) => {
     const older = messages[index + 1];
-    // What precedes the oldest loaded message is unknown, and a divider that later vanished would shift the thread.
+    // What precedes the oldest loaded message is unknown, and a heading that later went would shift the thread.
     const startsDay = older ? dayOf(older) !== dayOf(message) : !hasOlder;
     return {
       message,
       day: startsDay ? formatDay(message.createdAt) : undefined,
-      startsRun: !isOneRun(older, message),
+      startsRun: startsDay || (older !== undefined && !isOneRun(older, message)),
       endsRun: !isOneRun(message, messages[index - 1]),
     };
   });

@@ -33,12 +33,29 @@ export interface Collection<Item extends Versioned = Versioned, Filter = ListFil
   sortKey(record: Item): string;
 }
 
-export function withoutRecord<Item extends Versioned>(pages: Page<Item>[], id: string): Page<Item>[] {
+/** `floor` is the sort key of the last record that the page came with, even if that has since left. */
+export type LoadedPage<Item> = Page<Item> & { floor?: string };
+
+export function withoutRecord<Item extends Versioned, Filter>(
+  collection: Collection<Item, Filter>,
+  pages: LoadedPage<Item>[],
+  id: string,
+): LoadedPage<Item>[] {
   const holds = (page: Page<Item>) => page.items.some((item) => item.id === id);
   if (!pages.some(holds)) return pages;
   return pages.map((page) =>
-    holds(page) ? { ...page, items: page.items.filter((i) => i.id !== id) } : page,
+    holds(page)
+      ? { ...page, floor: floorOf(collection, page), items: page.items.filter((item) => item.id !== id) }
+      : page,
   );
+}
+
+function floorOf<Item extends Versioned, Filter>(
+  collection: Collection<Item, Filter>,
+  page: LoadedPage<Item>,
+): string {
+  const last = page.items.at(-1);
+  return page.floor ?? (last && page.nextCursor !== null ? collection.sortKey(last) : '');
 }
 
 /**
@@ -48,24 +65,25 @@ export function withoutRecord<Item extends Versioned>(pages: Page<Item>[], id: s
 export function withRecord<Item extends Versioned, Filter>(
   collection: Collection<Item, Filter>,
   filter: Filter,
-  pages: Page<Item>[],
+  pages: LoadedPage<Item>[],
   record: Item,
-): Page<Item>[] {
+): LoadedPage<Item>[] {
   const known = pages.flatMap((page) => page.items).find((item) => item.id === record.id);
   if (known && known.version >= record.version) return pages;
 
-  const rest = withoutRecord(pages, record.id);
+  const rest = withoutRecord(collection, pages, record.id);
   if (!(collection.belongs(record, filter) ?? known)) return rest;
 
   const key = collection.sortKey(record);
   const isBelow = (item: Item) => collection.sortKey(item) < key;
   // A record that sorts past the loaded pages is left for the next page to bring.
-  const home = pages.findIndex(
-    (page) => page.nextCursor === null || page.items.some((item) => collection.sortKey(item) <= key),
-  );
+  const home = rest.findIndex((page) => floorOf(collection, page) <= key);
   return rest.map((page, index) =>
     index === home
-      ? { ...page, items: [...page.items.filter((i) => !isBelow(i)), record, ...page.items.filter(isBelow)] }
+      ? {
+          ...page,
+          items: [...page.items.filter((item) => !isBelow(item)), record, ...page.items.filter(isBelow)],
+        }
       : page,
   );
 }

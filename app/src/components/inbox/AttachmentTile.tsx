@@ -1,10 +1,9 @@
 import { Image } from 'expo-image';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import type { Attachment } from '@support/domain';
+import { formatFileSize, type Attachment } from '@support/domain';
 import type { FileSource } from '../../api/client';
 import { radius, space, themedStyles } from '../../theme';
-import { formatFileSize } from '../../utils/fileSize';
 import { Icon, Text, Touchable } from '../ui';
 
 const PHOTO_WIDTH = 200;

@@ -51,7 +51,8 @@ export function ThreadScroller({
       style={SCROLLER}
     >
       <div style={CONTENT}>
-        {top}
+        {/* It stays above whatever loads, so the view must not hold on to it. */}
+        <div style={NO_ANCHOR}>{top}</div>
         {rows
           .slice(0, drawnCount)
           .reverse()
@@ -69,4 +70,5 @@ const SCROLLER: CSSProperties = {
   flexDirection: 'column-reverse',
   overflow: 'hidden auto',
 };
+const NO_ANCHOR: CSSProperties = { overflowAnchor: 'none' };
 const CONTENT: CSSProperties = { flexShrink: 0, paddingBlock: space.md };

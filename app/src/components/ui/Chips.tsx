@@ -1,5 +1,5 @@
 import { ScrollView, View } from 'react-native';
-import { layout, radius, space, themedStyles } from '../../theme';
+import { layout, radius, space, themedStyles, useIsWide } from '../../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -26,8 +26,14 @@ export function Chips<Value extends string>({
   isInline,
 }: ChipsProps<Value>) {
   const styles = useStyles();
+  // A mouse has no easy way to scroll sideways.
+  const wraps = useIsWide() || isInline;
   const group = (
-    <View role="radiogroup" aria-label={label} style={[styles.group, isInline ? styles.inline : styles.band]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.group, wraps && styles.wrapping, !isInline && styles.band]}
+    >
       {choices.map((choice) => {
         const isChosen = choice.value === value;
         return (
@@ -55,7 +61,7 @@ export function Chips<Value extends string>({
       })}
     </View>
   );
-  if (isInline) return group;
+  if (wraps) return group;
   return (
     <ScrollView
       horizontal
@@ -72,7 +78,7 @@ const useStyles = themedStyles((colors) => ({
   scroller: { flexGrow: 0, flexShrink: 0 },
   group: { flexDirection: 'row', columnGap: space.sm },
   band: { paddingHorizontal: space.gutter, paddingVertical: space.xs },
-  inline: { flexWrap: 'wrap' },
+  wrapping: { flexWrap: 'wrap' },
   target: { minHeight: layout.touchTarget, justifyContent: 'center' },
   chip: {
     minHeight: 36,

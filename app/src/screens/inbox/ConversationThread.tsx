@@ -1,4 +1,3 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
@@ -20,8 +19,9 @@ import { useConnection, useIsOnline } from '../../hooks/useConnection';
 import { useMembership } from '../../hooks/useMembership';
 import { useStableCallback } from '../../hooks/useStableCallback';
 import { addToDraft } from '../../stores/drafts';
-import { showError, showToast } from '../../stores/feedback';
+import { showError } from '../../stores/feedback';
 import { dropOutgoing, sendOutgoing, useOutbox } from '../../stores/outbox';
+import { copyText } from '../../utils/copyText';
 import { OriginalSheet, PhotoSheet } from './MessageSheets';
 
 interface ConversationThreadProps {
@@ -68,8 +68,7 @@ export function ConversationThread({ conversation, thread, onMode }: Conversatio
       onShowOriginal: setMail,
       thumbnailOf: (id) => client.source(attachmentApi.thumbnail, { id }),
       onOpenAttachment: (attachment) => (attachment.image ? setPhoto(attachment) : download(attachment)),
-      onCopy: ({ body }) =>
-        void setStringAsync(body).then((isCopied) => isCopied && showToast({ text: 'Copied' })),
+      onCopy: ({ body }) => copyText(body),
     }),
     [client, isOnline, onRetry, onEdit, download],
   );

@@ -72,6 +72,6 @@ export function InboxScreen({ route: { params } }: ScreenProps<'Inbox'>) {
 
 const useStyles = themedStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
-  list: { width: '38%', maxWidth: 540, borderEndWidth: 1, borderColor: colors.divider },
+  list: { width: '44%', maxWidth: 560, borderEndWidth: 1, borderColor: colors.divider },
   pane: { flex: 1 },
 }));
