@@ -33,4 +33,3 @@ export const attachmentApi = {
     summary: 'Download a small copy of a photo',
   }).returns<unknown>(),
 };
-export { MAX_ATTACHMENTS, MAX_FILE_BYTES } from './limits';

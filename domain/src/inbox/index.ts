@@ -2,6 +2,7 @@ export * from './attachment';
 export * from './chatSocket';
 export * from './conversation';
 export * from './customer';
+export * from './fileSize';
 export * from './limits';
 export * from './message';
 export * from './presence';

@@ -106,4 +106,3 @@ export const messages: Collection<Message, { conversationId: string }> = {
   belongs: (message, { conversationId }) => message.conversationId === conversationId,
   sortKey: ({ seq }) => String(seq).padStart(10, '0'),
 };
-export { MAX_MESSAGE_LENGTH } from './limits';

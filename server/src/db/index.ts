@@ -3,3 +3,4 @@ export { migrate } from './migrate';
 export { isPostgres, openDatabase, type Database, type Db } from './open';
 export { fetchPage, mapPage, pageById } from './paging';
 export type { Tables } from './tables';
+export { entriesHolding, type IndexTerm } from './fullText';

@@ -1,8 +1,9 @@
 import { sql, type Kysely } from 'kysely';
+import { createFullTextIndex } from '../fullText';
 import { partOf, required, schemaTools } from './builder';
 
 export async function up(db: Kysely<unknown>): Promise<void> {
-  const { types, workspaceTable, recordTable, index } = schemaTools(db);
+  const { types, onPostgres, workspaceTable, recordTable, index } = schemaTools(db);
 
   await recordTable('channels')
     .addColumn('type', 'text', required)
@@ -66,6 +67,16 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('original', 'text')
     .execute();
   await index('messages', ['conversationId', 'seq']).unique().execute();
+
+  await db.schema
+    .createTable('searchEntries')
+    .addColumn('id', onPostgres ? 'bigserial' : 'integer', (column) => column.primaryKey())
+    .addColumn('conversationId', types.id, partOf('conversations'))
+    .addColumn('seq', 'integer', required)
+    .addColumn('terms', 'text', required)
+    .execute();
+  await index('searchEntries', ['conversationId', 'seq']).unique().execute();
+  await createFullTextIndex(db);
 
   await workspaceTable('attachments')
     .addColumn('conversationId', types.id, required)

@@ -18,6 +18,8 @@ export interface InboxTables {
     attachments: Json<Attachment[]>;
     original: string | null;
   };
+  /** One for each message or note, and one with `seq` 0 for the customer's details and the subject. */
+  searchEntries: { conversationId: string; seq: number; terms: string };
   attachments: WorkspaceRow & {
     conversationId: string;
     /** Null until a message carries it. */

@@ -15,7 +15,7 @@ import { getChannelRow, type ChannelRow } from '../channels';
 import { getMember } from '../members';
 import { getWorkspace } from '../workspaces';
 import { getConversation, lockConversation } from './queries';
-import { conversationOpened } from './signals';
+import { conversationDetailsSet } from './signals';
 import { appendMessage, patchConversation, type ConversationPatch } from './store';
 import { retally } from './tallies';
 
@@ -59,8 +59,19 @@ export async function openConversation(tx: Tx, input: NewConversation): Promise<
   const conversation = await getConversation(tx, id);
   await retally(tx, undefined, conversation);
   tx.emit(conversationUpdated, conversation);
-  await tx.raise(conversationOpened, conversation);
+  await tx.raise(conversationDetailsSet, conversation);
   return conversation;
+}
+
+/** Gives a locked conversation another way to reach its customer. */
+export async function rerouteConversation(
+  tx: Tx,
+  before: Conversation,
+  channel: ChannelRow,
+  recipient: string,
+): Promise<Conversation> {
+  await tx.db.updateTable('conversations').set({ recipient }).where('id', '=', before.id).execute();
+  return patchConversation(tx, before, { channelId: channel.id, channelType: channel.type });
 }
 
 /** Makes a change, and tells of it in the thread and in Activity. `sentence` takes what to call the conversation. */

@@ -7,10 +7,10 @@ import { customerSaved } from '../customers';
 import { memberLeaving } from '../members';
 import { updateConversation } from './commands';
 import { addMessage, getOriginal, listMessages, retryDelivery } from './messages';
-import { filterConversations, getConversation, pageConversations } from './queries';
+import { getConversation } from './queries';
 import { announceAgain, unassignAll } from './reactions';
 
-export { assign, changeWithLine, openConversation, setStatus } from './commands';
+export { assign, changeWithLine, openConversation, rerouteConversation, setStatus } from './commands';
 export {
   forCustomer,
   getCustomerMessage,
@@ -19,16 +19,21 @@ export {
   listCustomerView,
 } from './customerView';
 export { addMessage, settleDelivery } from './messages';
-export { getConversation, lockConversation } from './queries';
-export { conversationChanged, conversationOpened, deliveryWanted, messageAdded } from './signals';
+export {
+  filterConversations,
+  getConversation,
+  lockConversation,
+  pageConversations,
+  sortKeyAt,
+  sortsAt,
+} from './queries';
+export { conversationChanged, conversationDetailsSet, deliveryWanted, messageAdded } from './signals';
 export { patchConversation } from './store';
 export { countConversations } from './tallies';
 
+/** The list's route is in the search module, which builds on this one. */
 export const conversationsModule: Module = {
   routes: [
-    query(conversationApi.list, (scope, input) =>
-      pageConversations(filterConversations(scope, input.query), input.query),
-    ),
     query(conversationApi.get, (scope, { params }) => getConversation(scope, params.id)),
     command(conversationApi.update, (tx, { params, body }) => updateConversation(tx, params.id, body)),
     query(messageApi.list, (scope, input) => listMessages(scope, input.params.conversationId, input.query)),

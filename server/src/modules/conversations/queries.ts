@@ -46,15 +46,24 @@ export async function getConversation(scope: Scope, id: string): Promise<Convers
   return toConversation(found(row, 'Conversation'));
 }
 
-/** Reads a conversation and keeps every other command off it until `tx` ends. */
-export async function lockConversation(tx: Tx, id: string): Promise<Conversation> {
-  const query = selectConversations(tx).where('conversations.id', '=', id).forUpdate('conversations');
-  return toConversation(found(await query.executeTakeFirst(), 'Conversation'));
-}
-
+/**
+ * Reads conversations and keeps every other command off them until the transaction ends. It reads after
+ * it has the locks, because a statement that waits for one still joins the customer as they were before.
+ */
 export async function lockConversations(query: ConversationQuery): Promise<Conversation[]> {
   const inLockOrder = query.clearOrderBy().orderBy('conversations.id');
-  return (await inLockOrder.forUpdate('conversations').execute()).map(toConversation);
+  const locked = await inLockOrder
+    .clearSelect()
+    .select('conversations.id')
+    .forUpdate('conversations')
+    .execute();
+  const ids = new Set(locked.map(({ id }) => id));
+  return (await inLockOrder.execute()).filter(({ id }) => ids.has(id)).map(toConversation);
+}
+
+export async function lockConversation(tx: Tx, id: string): Promise<Conversation> {
+  const [conversation] = await lockConversations(selectConversations(tx).where('conversations.id', '=', id));
+  return found(conversation, 'Conversation');
 }
 
 /** Compares a conversation's place in the list with a `sortKey`. */
@@ -81,6 +90,16 @@ export function filterConversations(scope: Scope, filter: ConversationFilter): C
   if (customerId) query = query.where('customerId', '=', customerId);
   if (cursor) query = query.where(sortsAt('<', cursor));
   return query.orderBy('lastMessageAt', 'desc').orderBy('conversations.id', 'desc');
+}
+
+/** The `sortKey` of the conversation that many places down the list, if the list is so long. */
+export async function sortKeyAt(
+  scope: Scope,
+  filter: ConversationFilter,
+  offset: number,
+): Promise<string | undefined> {
+  const row = await filterConversations(scope, filter).limit(1).offset(offset).executeTakeFirst();
+  return row && conversations.sortKey(toConversation(row));
 }
 
 export async function pageConversations(

@@ -3,12 +3,14 @@ import type { Tx } from '../../core';
 import { nextVersion } from '../../db';
 import { assign } from './commands';
 import { filterConversations, lockConversations } from './queries';
+import { conversationDetailsSet } from './signals';
 import { patchConversation } from './store';
 
 /** A conversation carries a copy of its customer, so a change to them is a new version of it. */
 export async function announceAgain(tx: Tx, { id: customerId }: Customer): Promise<void> {
   for (const conversation of await lockConversations(filterConversations(tx, { customerId }))) {
     await patchConversation(tx, conversation, {});
+    await tx.raise(conversationDetailsSet, conversation);
   }
 }
 

@@ -8,7 +8,8 @@ export const messageAdded = defineSignal<{
   suggestionId?: string;
 }>('message.added');
 
-export const conversationOpened = defineSignal<Conversation>('conversation.opened');
+/** Raised when a conversation opens, and again when its customer's details change. */
+export const conversationDetailsSet = defineSignal<Conversation>('conversation.detailsSet');
 
 export const conversationChanged = defineSignal<{ before: Conversation; after: Conversation }>(
   'conversation.changed',

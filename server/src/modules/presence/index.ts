@@ -1,3 +1,4 @@
 import type { Module } from '../../module';
+import { relayPresence } from './relay';
 
-export const presenceModule: Module = {};
+export const presenceModule: Module = { onMemberSocket: relayPresence };
