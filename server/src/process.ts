@@ -1,7 +1,7 @@
 import { StartupError } from './startupError';
 
 /** Runs a program's work. A fault that the operator can mend ends it with one line, any other with its stack. */
-export async function reportFailure(work: () => Promise<void>): Promise<void> {
+export async function reportFailure(work: () => Promise<unknown>): Promise<void> {
   try {
     await work();
   } catch (error) {

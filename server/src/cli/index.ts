@@ -21,7 +21,7 @@ docs/running.md lists the other settings.`;
 interface Command {
   /** The name of the one argument that it needs, if any. */
   needs?: string;
-  run(config: Config, argument: string, isForced: boolean): Promise<void>;
+  run(config: Config, argument: string, isForced: boolean): Promise<unknown>;
 }
 
 /** Each loads its own code, so that serving starts no slower for the others. */

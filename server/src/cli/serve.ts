@@ -1,9 +1,9 @@
 import type { Config } from '../config';
 import { issueSetUpLink } from '../modules/onboarding';
 import { stopOnSignal } from '../process';
-import { startServer } from '../server';
+import { startServer, type RunningServer } from '../server';
 
-export async function serve(config: Config): Promise<void> {
+export async function serve(config: Config): Promise<RunningServer> {
   const server = await startServer(config);
   stopOnSignal(server);
 
@@ -15,4 +15,5 @@ export async function serve(config: Config): Promise<void> {
   if (setUpLink) lines.push(`\nCreate the first account with this one-time link:\n${setUpLink}`);
   // One write, so that whoever waits for the address has the link too.
   console.log(lines.join('\n'));
+  return server;
 }
