@@ -1,6 +1,15 @@
 import { execFileSync } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { readFileSync, writeFileSync } from 'node:fs';
+import { createRequire } from 'node:module';
 import { join } from 'node:path';
 import { precompress, ROOT, type Part } from './part';
+
+/** The scanner asks for its decoder by the hash that its script was built for. */
+function copyBarcodeDecoder(outDir: string): void {
+  const wasm = readFileSync(createRequire(import.meta.url).resolve('zxing-wasm/reader/zxing_reader.wasm'));
+  writeFileSync(join(outDir, `zxing_reader.${createHash('sha256').update(wasm).digest('hex')}.wasm`), wasm);
+}
 
 export const web: Part = {
   name: 'web',
@@ -13,6 +22,7 @@ export const web: Part = {
       env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       stdio: ['ignore', 'ignore', 'inherit'],
     });
+    copyBarcodeDecoder(outDir);
     precompress(outDir);
   },
 };

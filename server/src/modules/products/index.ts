@@ -8,7 +8,7 @@ import { adjustStock, getStockMove, listStockMoves } from './stock';
 
 export { createProduct } from './commands';
 export { addImage } from './gallery';
-export { countLowStock, lockProducts } from './queries';
+export { countLowStock, listProducts, lockProducts } from './queries';
 export { moveStock } from './stock';
 
 const imageRoute = (rendition: 'image' | 'thumbnail') =>

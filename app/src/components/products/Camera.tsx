@@ -1,0 +1,1 @@
+export { DeviceCamera as Camera } from './DeviceCamera';
