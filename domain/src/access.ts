@@ -34,6 +34,8 @@ const OWNERS = ['owner'] as const;
 const GRANTS = {
   'workspace.read': { to: EVERYONE, needs: [] },
   'workspace.manage': { to: OWNERS, needs: [] },
+  /** Opens the Members screen. Everyone can read their colleagues' names. */
+  'members.view': { to: MANAGERS, needs: [] },
   'billing.read': { to: OWNERS, needs: [] },
   'activity.read': { to: MANAGERS, needs: [] },
   'conversations.work': { to: EVERYONE, needs: ['inbox'] },

@@ -12,7 +12,7 @@ interface ChipsProps<Value extends string> {
   label: string;
   choices: readonly (Choice<Value> & { count?: number })[];
   value: Value | undefined;
-  onChange(value: Value): void;
+  onChange(value: NoInfer<Value>): void;
   /** Wraps within a form, rather than scrolling from edge to edge above a list. */
   isInline?: boolean;
 }

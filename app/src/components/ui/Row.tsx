@@ -8,7 +8,8 @@ import { Touchable, type TouchableProps } from './Touchable';
 export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' | 'isDisabled'> {
   title: string;
   detail?: string | null;
-  /** How many lines the detail may take; 0 for all. */
+  /** How many lines the title and the detail may take; 0 for all. */
+  titleLines?: number;
   detailLines?: number;
   icon?: IconName;
   color?: ColorName;
@@ -22,6 +23,7 @@ export interface RowProps extends Pick<TouchableProps, 'role' | 'aria-checked' |
 export function Row({
   title,
   detail,
+  titleLines = 2,
   detailLines = 1,
   icon,
   color,
@@ -34,7 +36,7 @@ export function Row({
     <>
       {icon ? <Icon name={icon} color={color} /> : leading}
       <View style={styles.text}>
-        <Text variant={icon ? 'body' : 'rowTitle'} color={color} numberOfLines={2}>
+        <Text variant={icon ? 'body' : 'rowTitle'} color={color} numberOfLines={titleLines || undefined}>
           {title}
         </Text>
         {Boolean(detail) && (
