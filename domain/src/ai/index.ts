@@ -1,1 +1,3 @@
-export {};
+export * from './assistant';
+export * from './knowledge';
+export * from './suggestion';
