@@ -132,6 +132,8 @@ test('the set-up page is accessible in light and dark, needs no JavaScript and a
   expect(await page.evaluate(async () => (await document.fonts.load('1em Lexend')).length)).toBe(1);
   expect([...hosts]).toEqual([server.url]);
 
+  await expect(page.getByLabel('Your name')).toHaveAccessibleDescription('');
+
   const plain = await browser.newPage({ javaScriptEnabled: false });
   await plain.goto(setUpLink(server));
   await plain.getByLabel('Your name').fill(OWNER.name);

@@ -46,7 +46,7 @@ test('an owner sets the allowance, changes a role, opens another workspace and s
   await button(page, 'Manage on web').click();
   await page.getByRole('textbox', { name: 'Credit allowance' }).fill('250');
   await page.getByRole('button', { name: 'Save', exact: true }).click();
-  await expect(shown(page, 'Saved')).toBeVisible();
+  await expect(shown(page, /^Saved$/)).toBeVisible();
   await button(page, 'Back').last().click();
   await expect(shown(page, '0 of 250')).toBeVisible();
 

@@ -1,4 +1,4 @@
-import { byId, type Collection, type Page, type Versioned } from '../contract/collection';
+import type { Collection, Page, Versioned } from '../contract/collection';
 import { endpoint } from '../contract/endpoint';
 import { liveEvent } from '../contract/event';
 import { pageQuery } from '../inputs';
@@ -44,5 +44,5 @@ export const activity: Collection<ActivityEvent> = {
   list: activityApi.list,
   changedBy: [activityCreated],
   belongs: () => true,
-  sortKey: byId,
+  sortKey: ({ at, id }) => `${at} ${id}`,
 };

@@ -28,7 +28,15 @@ export function ActivityScreen() {
             target && screens.includes(target.screen)
               ? () => navigation.dispatch(CommonActions.navigate(target.screen, target.params))
               : undefined;
-          return <Row icon={icon} title={item.summary} detail={formatMoment(item.at)} onPress={open} />;
+          return (
+            <Row
+              icon={icon}
+              title={item.summary}
+              titleLines={0}
+              detail={formatMoment(item.at)}
+              onPress={open}
+            />
+          );
         }}
       />
     </Page>

@@ -29,7 +29,7 @@ export const workspaceScreens: Screens<WorkspaceParams> = {
     path: MEMBERS_PATH,
     title: 'Members',
     component: MembersScreen,
-    permission: 'activity.read',
+    permission: 'members.view',
     menu: { group, icon: 'people-outline' },
   },
   ...webWorkspaceScreens,

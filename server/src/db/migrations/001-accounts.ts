@@ -67,5 +67,5 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('summary', 'text', required)
     .addColumn('at', types.time, required)
     .execute();
-  await index('activity', ['workspaceId', 'id']).execute();
+  await index('activity', ['workspaceId', 'at', 'id']).execute();
 }

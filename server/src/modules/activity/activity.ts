@@ -1,4 +1,6 @@
+import { sql, type SqlBool } from 'kysely';
 import {
+  activity,
   activityCreated,
   type ActivityEvent,
   type ActivityType,
@@ -6,7 +8,7 @@ import {
   type PageRequest,
 } from '@support/domain';
 import { memberIdOf, type Scope, type Tx } from '../../core';
-import { newId, pageById } from '../../db';
+import { fetchPage, newId } from '../../db';
 
 /** `summary` is a whole sentence, such as "Maya resolved the conversation with Ines". It quotes no message. */
 export async function recordActivity(
@@ -24,9 +26,13 @@ export async function recordActivity(
 }
 
 export function listActivity({ db, workspaceId }: Scope, request: PageRequest): Promise<Page<ActivityEvent>> {
+  const [at, id = ''] = request.cursor?.split(' ') ?? [];
   const events = db
     .selectFrom('activity')
     .select(['id', 'version', 'type', 'actorId', 'targetId', 'summary', 'at'])
-    .where('workspaceId', '=', workspaceId);
-  return pageById(events, request);
+    .where('workspaceId', '=', workspaceId)
+    .$if(Boolean(at), (rest) => rest.where(sql<SqlBool>`(at, id) < (${at}, ${id})`))
+    .orderBy('at', 'desc')
+    .orderBy('id', 'desc');
+  return fetchPage(events, request, activity.sortKey);
 }
