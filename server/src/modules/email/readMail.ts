@@ -32,9 +32,11 @@ const printable = (text: string) => text.replace(/\r\n?/g, '\n').replace(/[^\P{C
 const oneLine = (text: string | undefined, max: number) => excerpt(printable(text ?? ''), max) || null;
 
 function correspondentOf(header: AddressObject | undefined): Correspondent | undefined {
-  const first = header?.value[0];
+  // An unquoted comma or colon in a name makes a list or a group of one sender.
+  const senders = header?.value.flatMap((entry) => entry.group ?? entry);
+  const first = senders?.find(({ address }) => address && emailAddress().isValidSync(address));
   const address = first?.address?.toLowerCase();
-  if (!first || !address || !emailAddress().isValidSync(address)) return undefined;
+  if (!first || !address) return undefined;
   const name = oneLine(first.name, 120);
   return { address, name: name?.toLowerCase() === address ? null : name };
 }

@@ -5,7 +5,7 @@ import { pinHost } from '../../outbound';
 import { SendFailure } from '../channels';
 import { connectionOptions, quoteServer, unreachable, wrongLogin, type Credentials } from './connection';
 
-interface SmtpError {
+interface SmtpError extends Error {
   code?: string;
   response?: string;
   responseCode?: number;
@@ -51,11 +51,11 @@ export async function sendMail(
   try {
     await (await transportFor(config, credentials, 60_000)).sendMail(mail);
   } catch (error) {
-    const { code, response, responseCode = 0 } = error as SmtpError;
+    const { code, message, response, responseCode = 0 } = error as SmtpError;
     const isAboutMail = response && (code === 'EENVELOPE' || code === 'EMESSAGE');
     const reason = isAboutMail
       ? `The mail server refused it: ${quoteServer(response)}`
       : problemOf(credentials, error).message;
-    throw new SendFailure(reason, responseCode >= 500);
+    throw new SendFailure(reason, responseCode >= 500 || /cert/i.test(message));
   }
 }

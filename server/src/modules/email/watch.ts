@@ -11,7 +11,8 @@ import { storeMail } from './storeMail';
 const LOOK_AGAIN_MS = 60_000;
 const MAX_PAUSE_MS = 60_000;
 
-async function importNew(scope: Scope, lease: Lease, inbox: Inbox): Promise<void> {
+/** False when the lease turns out to have ended. */
+async function importNew(scope: Scope, lease: Lease, inbox: Inbox): Promise<boolean> {
   const { uidValidity } = inbox;
   const progress = await getProgress(scope, lease.id);
   // New UIDs mean that everything is looked through again, and the receipts say what is already here.
@@ -28,9 +29,10 @@ async function importNew(scope: Scope, lease: Lease, inbox: Inbox): Promise<void
         if (mail && (await takeReceipt(tx, lease.id, arrival.key))) await storeMail(tx, lease.id, mail);
         return true;
       });
-      if (!isHeld) return;
+      if (!isHeld) return false;
     }
   }
+  return true;
 }
 
 function nextNews({ client }: Inbox): Promise<void> {
@@ -64,7 +66,8 @@ export function watchMailbox(runtime: Runtime, lease: Lease): () => Promise<void
     for (let isFirst = true; inbox.client.usable; isFirst = false) {
       // Listening first, so that mail which arrives during the import is not missed.
       const news = nextNews(inbox);
-      await importNew(scope, lease, inbox);
+      // The lease may come back before anyone stops this watcher, so it goes on trying.
+      if (!(await importNew(scope, lease, inbox))) return;
       if (isFirst) await report(null);
       failures = 0;
       await news;
