@@ -6,9 +6,21 @@ import { customerInput } from './customer';
 import { MAX_FILE_BYTES } from './limits';
 import { messageContent, type CustomerMessage } from './message';
 
+export interface ChatDetails {
+  shopName: string;
+  /** False while the channel is disabled, or the workspace has no inbox. */
+  isOpen: boolean;
+}
+
 const access = 'visitor';
 
 export const webChatApi = {
+  describe: endpoint({
+    method: 'GET',
+    path: '/chat/:channelId/details',
+    access: 'public',
+    summary: 'Read whose web chat this is, and whether it is on',
+  }).returns<ChatDetails>(),
   enter: endpoint({
     method: 'POST',
     path: '/chat/:channelId/visitors',

@@ -24,11 +24,13 @@ function nameParts({ name }: Upload): { stem: string; ending: string } {
 }
 
 async function asPhoto(file: Upload): Promise<PreparedAttachment | undefined> {
-  const photo = await renderPhoto(file.bytes, PHOTO_EDGE);
+  const photo = await renderPhoto(file.bytes, PHOTO_EDGE, { keepsFormat: true });
   if (!photo) return undefined;
   const { width, height, ...encoded } = photo;
   const thumbnail = await renderPhoto(photo.bytes, THUMBNAIL_EDGE);
-  return { ...encoded, name: `${nameParts(file).stem}.webp`, image: { width, height }, thumbnail };
+  const { stem, ending } = nameParts(file);
+  const name = `${stem}${photo.mimeType === 'image/webp' ? '.webp' : ending}`;
+  return { ...encoded, name, image: { width, height }, thumbnail };
 }
 
 function asDownload(file: Upload, remark = ''): PreparedAttachment {

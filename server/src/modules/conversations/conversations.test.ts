@@ -209,14 +209,14 @@ describe('after any commands, given all at once', () => {
           .reduce(
             (pages, record) => withRecord(collection, filter, pages, record),
             [{ items: [], nextCursor: null }],
-          )[0];
+          )[0].items;
 
       const counts = await countConversations(scope, agent.member.id);
       for (const chip of INBOX_CHIPS) {
         const filter = filterOfChip(chip, agent.member.id);
         const fresh = await agent.get('/conversations', filter);
         expect(counts[chip]).toBe(fresh.items.length);
-        await expect.poll(() => patched(conversations, filter)).toEqual(fresh);
+        await expect.poll(() => patched(conversations, filter)).toEqual(fresh.items);
       }
       const { items } = await agent.get('/conversations');
       expect(counts.unread).toBe(
@@ -225,7 +225,7 @@ describe('after any commands, given all at once', () => {
       const [{ id, path }] = threads;
       await expect
         .poll(() => patched(messages, { conversationId: id }))
-        .toEqual(await agent.get(`${path}/messages`));
+        .toEqual((await agent.get(`${path}/messages`)).items);
     });
     await fc.assert(property, { seed: 3, numRuns: 8, endOnFailure: true });
   });

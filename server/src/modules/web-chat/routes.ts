@@ -5,7 +5,7 @@ import { prepareUpload } from '../attachments';
 import { listCustomerView } from '../conversations';
 import { HOURLY, perAddress } from './limits';
 import { downloadAsVisitor, sendAsVisitor, uploadAsVisitor } from './messages';
-import { admitVisitor, createVisitor, type VisitorScope } from './visitors';
+import { admitVisitor, createVisitor, getChat, type VisitorScope } from './visitors';
 
 function visitorRoute<E extends Endpoint & { access: 'visitor' }>(
   endpoint: E,
@@ -19,9 +19,13 @@ function visitorRoute<E extends Endpoint & { access: 'visitor' }>(
   );
 }
 
-const { enter, list, send, upload, download, thumbnail } = webChatApi;
+const { describe, enter, list, send, upload, download, thumbnail } = webChatApi;
 
 export const routes: Route[] = [
+  publicRoute(describe, async (runtime, { params }) => {
+    const { shopName, isOpen } = await getChat(runtime, params.channelId);
+    return { shopName, isOpen };
+  }),
   withOptions(
     perAddress(HOURLY.visitors),
     publicRoute(enter, (runtime, { params, body }) => createVisitor(runtime, params.channelId, body)),

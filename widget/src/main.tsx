@@ -1,0 +1,4 @@
+import { render } from 'preact';
+import { Chat } from './Chat';
+
+render(<Chat />, document.body);
