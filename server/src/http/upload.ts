@@ -7,18 +7,15 @@ export interface Upload extends StoredFile {
 }
 
 export async function readUpload(request: FastifyRequest, limit: number): Promise<Upload> {
-  try {
-    const part = await request.file({ limits: { fileSize: limit, files: 1, fields: 5, fieldSize: 1000 } });
-    if (part) return { name: part.filename, mimeType: part.mimetype, bytes: await part.toBuffer() };
-  } catch (error) {
-    if (error instanceof request.server.multipartErrors.RequestFileTooLargeError) {
-      throw new Refusal(413, {
-        code: 'too_large',
-        message: `A file can be at most ${limit / 1024 / 1024} MB`,
-      });
-    }
+  const limits = { fileSize: limit, files: 1, fields: 5, fieldSize: 1000 };
+  const part = await request.file({ limits, throwFileSizeLimit: false }).catch(() => undefined);
+  const bytes = await part?.toBuffer().catch(() => undefined);
+  if (!part || !bytes) throw invalid('Send one file as multipart/form-data', 'file');
+  // The plugin's own check misses a file that passes the limit exactly between two chunks, and keeps it cut short.
+  if (part.file.truncated) {
+    throw new Refusal(413, { code: 'too_large', message: `A file can be at most ${limit / 1024 / 1024} MB` });
   }
-  throw invalid('Send one file as multipart/form-data', 'file');
+  return { name: part.filename, mimeType: part.mimetype, bytes };
 }
 
 /** Only a picture that the server itself encoded may be shown in place. Anything else is a download. */
