@@ -5,11 +5,6 @@ import { Server } from 'socket.io';
 
 export async function createSockets(http: HttpServer, pool: Pool | undefined, log: Logger): Promise<Server> {
   const io = new Server(http, { serveClient: false, maxHttpBufferSize: 16 * 1024 });
-  if (pool) {
-    const { createAdapter } = await import('@socket.io/postgres-adapter');
-    io.adapter(
-      createAdapter(pool, { errorHandler: (err) => log.warn({ err }, 'A live event was not relayed') }),
-    );
-  }
+  if (pool) (await import('./relay')).relayThroughPostgres(io, pool, log);
   return io;
 }
