@@ -4,28 +4,11 @@ import { SYNONYMS } from '../language/synonyms';
 /** Features are hashed to this many slots, so an index's size does not grow with its vocabulary. */
 export const FEATURE_SLOTS = 2 ** 20;
 
-export const P = {
-  stop: 0.4,
-  gw: 1,
-  gl: 0.4,
-  syn: 1.3,
-  bi: 0.5,
-  add: 1.5,
-  oov: 0.8,
-  tw: 1.5,
-  tf: 0.8,
-  a: 0.45,
-  t: 0.13,
-  u: 0.27,
-  c: 0.15,
-  lead: 1,
-  len: 0.1,
-  th: 0.55,
-  sp: 5,
-  ex: 1,
-  neg: 0.5,
-  g1: 4,
-};
+/** What each counts for, where a word's stem counts for 1. */
+const SYNONYM_WEIGHT = 1.3;
+const PAIR_WEIGHT = 0.5;
+/** A long word has many fragments, and each of them counts for less. */
+const fragmentWeight = (count: number) => count ** -0.4;
 
 /** How much of each feature a text has. */
 export type Features = Map<number, number>;
@@ -34,7 +17,7 @@ export type Features = Map<number, number>;
 export interface Term {
   stem: string;
   stemSlot: number;
-  weight: number;
+  isCommon: boolean;
   features: [slot: number, weight: number][];
 }
 
@@ -67,7 +50,7 @@ export const hasSynonyms = (stem: string): boolean => WORD_MEANINGS.has(stem);
 /** Runs of three and four letters. They match across typos, compounds and the endings of any language. */
 function fragmentsOf(word: string): string[] {
   const padded = ` ${word} `;
-  return [3, P.g1].flatMap((size) =>
+  return [3, 4].flatMap((size) =>
     Array.from({ length: padded.length - size + 1 }, (_, at) => padded.slice(at, at + size)),
   );
 }
@@ -75,13 +58,13 @@ function fragmentsOf(word: string): string[] {
 export function termOf(word: string, isCommon: boolean): Term {
   const stem = stemmer(word);
   const stemSlot = stemSlotOf(stem);
-  if (isCommon) return { stem, stemSlot, weight: P.stop, features: [[stemSlot, P.stop]] };
-
   const features: Term['features'] = [[stemSlot, 1]];
-  const fragments = fragmentsOf(word);
-  for (const fragment of fragments) features.push([slotOf(fragment), P.gw / fragments.length ** P.gl]);
-  for (const meaning of WORD_MEANINGS.get(stem) ?? []) features.push([meaning, P.syn]);
-  return { stem, stemSlot, weight: 1, features };
+  if (!isCommon) {
+    const fragments = fragmentsOf(word);
+    for (const fragment of fragments) features.push([slotOf(fragment), fragmentWeight(fragments.length)]);
+    for (const meaning of WORD_MEANINGS.get(stem) ?? []) features.push([meaning, SYNONYM_WEIGHT]);
+  }
+  return { stem, stemSlot, isCommon, features };
 }
 
 /** Visits the features of each word, and of each pair of neighbours. */
@@ -91,9 +74,9 @@ export function eachFeature(terms: Term[], visit: (slot: number, weight: number)
     for (const feature of term.features) visit(feature[0], feature[1]);
     if (previous) {
       const pair = pairSlot(previous.stemSlot, term.stemSlot);
-      visit(pair, P.bi * Math.sqrt(previous.weight * term.weight));
+      visit(pair, PAIR_WEIGHT);
       const meaning = PHRASE_MEANINGS.get(pair);
-      if (meaning !== undefined) visit(meaning, P.syn);
+      if (meaning !== undefined) visit(meaning, SYNONYM_WEIGHT);
     }
     previous = term;
   }

@@ -8,7 +8,6 @@ import {
   FEATURE_SLOTS,
   hasSynonyms,
   normalized,
-  P,
   termOf,
   type Features,
   type Term,
@@ -24,6 +23,11 @@ export interface Profile {
 
 /** A language counts as one of the library's from this share of the passages. */
 const LANGUAGE_SHARE = 0.1;
+/** A shorter word is too often one slip away from another real word. */
+const MIN_CORRECTED_LENGTH = 5;
+/** Even a feature that every passage has counts this much, since a library may hold only a few. */
+const BASE_RARITY = 1.5;
+const UNKNOWN_WEIGHT = 0.8;
 
 const wordsIn = ({ title, heading, text }: KnowledgePassage) => wordsOf(`${title} ${heading ?? ''} ${text}`);
 
@@ -38,13 +42,11 @@ function isOneSlipApart(a: string, b: string): boolean {
 }
 
 /** Sums the parts of a text. A feature that recurs gains less each time. */
-export function combine(names: Features[], sentences: Features[]): Features {
+export function combine(parts: Features[]): Features {
   const whole: Features = new Map();
-  for (const part of [...names, ...sentences]) {
-    const emphasis = part === names[0] ? P.tw : 1;
-    for (const [slot, weight] of part) whole.set(slot, (whole.get(slot) ?? 0) + emphasis * weight);
-  }
-  for (const [slot, weight] of whole) whole.set(slot, weight ** P.tf);
+  for (const part of parts)
+    for (const [slot, weight] of part) whole.set(slot, (whole.get(slot) ?? 0) + weight);
+  for (const [slot, weight] of whole) whole.set(slot, weight ** 0.8);
   return normalized(whole);
 }
 
@@ -153,8 +155,8 @@ export class PassageIndex {
   /** For a word that no passage has. If it is one slip away from a word that a passage has, it is read as that. */
   private guess(word: string): Term {
     const term = this.analyse(word);
-    const isKnown = term.weight < 1 || this.stems.has(term.stem) || hasSynonyms(term.stem);
-    if (isKnown || word.length < P.sp || /\d/.test(word)) return term;
+    const isKnown = term.isCommon || this.stems.has(term.stem) || hasSynonyms(term.stem);
+    if (isKnown || word.length < MIN_CORRECTED_LENGTH || /\d/.test(word)) return term;
     const meant = this.wordsByInitial.get(word.charAt(0))?.find((known) => isOneSlipApart(word, known));
     return this.terms.get(meant ?? word) ?? term;
   }
@@ -162,7 +164,7 @@ export class PassageIndex {
   /** Inverse document frequency. What no passage has still counts, as a part of the question left unanswered. */
   private rarity(slot: number): number {
     const count = this.passageCounts[slot];
-    return (count ? 1 : P.oov) * (Math.log((this.passages.length + 1) / (count || 1)) + P.add);
+    return (count ? 1 : UNKNOWN_WEIGHT) * (Math.log((this.passages.length + 1) / (count || 1)) + BASE_RARITY);
   }
 
   private makeProfile({ title, heading, text }: KnowledgePassage): Profile {
@@ -170,6 +172,6 @@ export class PassageIndex {
     const sentences = sentencesOf(text).map((sentence) =>
       this.featuresOf(sentence.replaceAll(CUSTOMER_NAME_TOKEN, '')),
     );
-    return { names, sentences, whole: combine(names, sentences) };
+    return { names, sentences, whole: combine([...names, ...sentences]) };
   }
 }

@@ -1,6 +1,6 @@
 import type { KnowledgePassage } from '@support/domain';
 import { wordsOf } from '../language/words';
-import { coverage, P, similarity, type Features } from './features';
+import { coverage, similarity, type Features } from './features';
 import { combine, type PassageIndex } from './passageIndex';
 
 /** A question that a member reviewed, as the ranker sees it. */
@@ -21,28 +21,34 @@ export interface Ranking {
   passages: KnowledgePassage[];
   /** The first of them, when it is a good enough match to draft from. */
   answer: KnowledgePassage | undefined;
-  confidence: number;
 }
 
 const SHORTLIST = 40;
 const NEAREST_LESSONS = 10;
+
+/** What each view of a passage adds to its score. */
+const WEIGHTS = { text: 0.29, textWithLessons: 0.32, bestSentence: 0.19, name: 0.09, coverage: 0.11 };
+/** The share of its score that a passage loses for the very question for which it was discarded. */
+const DISCARD_PENALTY = 0.5;
+/** Higher cites fewer wrong sources, and also fewer right ones. See docs/suggestions.md. */
+const MIN_CONFIDENCE = 0.65;
 
 function scoreOf({ index, lessons }: Library, question: Features, passage: KnowledgePassage): number {
   const own = lessons.filter((lesson) => lesson.passage === passage);
   const taught = own.filter((lesson) => !lesson.isDiscarded).map((lesson) => lesson.features);
   const closest = (texts: Features[]) => Math.max(0, ...texts.map((text) => similarity(question, text)));
 
-  const profile = index.profileOf(passage);
-  const sentences = [...profile.sentences, ...taught];
-  const whole = taught.length > 0 ? combine(profile.names, sentences) : profile.whole;
+  const { names, sentences, whole } = index.profileOf(passage);
+  const withLessons = taught.length > 0 ? combine([...names, ...sentences, ...taught]) : whole;
   const score =
-    P.a * similarity(question, whole) +
-    P.u * closest([...profile.names.slice(0, 1), ...sentences]) +
-    P.t * closest(profile.names) +
-    P.c * coverage(question, whole);
+    WEIGHTS.text * similarity(question, whole) +
+    WEIGHTS.textWithLessons * similarity(question, withLessons) +
+    WEIGHTS.bestSentence * closest([...names.slice(0, 1), ...sentences, ...taught]) +
+    WEIGHTS.name * closest(names) +
+    WEIGHTS.coverage * coverage(question, withLessons);
 
   const discarded = closest(own.filter((lesson) => lesson.isDiscarded).map((lesson) => lesson.features));
-  return score * (1 - P.neg * Math.max(0, discarded ** 2 - closest(taught) ** 2));
+  return score * (1 - DISCARD_PENALTY * Math.max(0, discarded ** 2 - closest(taught) ** 2));
 }
 
 export function rank(library: Library, text: string): Ranking {
@@ -61,7 +67,8 @@ export function rank(library: Library, text: string): Ranking {
     .sort((a, b) => b.score - a.score);
 
   const [best = 0, next = 0] = scored.map(({ score }) => score);
-  const confidence = (best + P.lead * (best - next)) * wordsOf(text).length ** P.len;
+  // The top score plus its lead. A long question scores lower against everything, so its length counts too.
+  const confidence = (best + (best - next)) * wordsOf(text).length ** 0.2;
   const passages = scored.map(({ passage }) => passage);
-  return { passages, answer: confidence >= P.th ? passages[0] : undefined, confidence };
+  return { passages, answer: confidence >= MIN_CONFIDENCE ? passages[0] : undefined };
 }
