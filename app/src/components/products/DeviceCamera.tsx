@@ -35,14 +35,26 @@ function useCameraState() {
   return [state, setState] as const;
 }
 
+/** A browser calls its camera ready a moment before the first frame arrives. */
+async function capture(camera: CameraView, triesLeft = 30): Promise<PickedFile> {
+  try {
+    const { uri } = await camera.takePictureAsync({ quality: 0.9, imageType: 'jpg' });
+    return { uri, name: 'photo.jpg', mimeType: 'image/jpeg' };
+  } catch (error) {
+    if (triesLeft === 0 || (error as { code?: string }).code !== 'ERR_CAMERA_NOT_READY') throw error;
+    await new Promise((resolve) => setTimeout(resolve, 100));
+    return capture(camera, triesLeft - 1);
+  }
+}
+
 export function DeviceCamera({ onCode, onPhoto, onOpenSettings }: CameraProps) {
   const [state, setState] = useCameraState();
   const camera = useRef<CameraView>(null);
 
-  async function takePhoto(): Promise<void> {
+  function takePhoto(): void {
+    if (!camera.current) return;
     setState('starting');
-    const photo = await camera.current?.takePictureAsync({ quality: 0.9, imageType: 'jpg' });
-    if (photo) onPhoto?.({ uri: photo.uri, name: 'photo.jpg', mimeType: 'image/jpeg' });
+    capture(camera.current).then(onPhoto, () => setState('failed'));
   }
 
   if (state === 'denied') {
@@ -77,12 +89,7 @@ export function DeviceCamera({ onCode, onPhoto, onOpenSettings }: CameraProps) {
         )}
       </Viewfinder>
       {onPhoto && (
-        <Button
-          icon="camera-outline"
-          label="Take photo"
-          isDisabled={state !== 'ready'}
-          onPress={() => void takePhoto().catch(() => setState('failed'))}
-        />
+        <Button icon="camera-outline" label="Take photo" isDisabled={state !== 'ready'} onPress={takePhoto} />
       )}
     </>
   );

@@ -1,9 +1,8 @@
-import { setStringAsync } from 'expo-clipboard';
 import { useState } from 'react';
 import { apiKeyApi, apiKeyInput, apiKeys, fillPath, orderApi, type ApiKey } from '@support/domain';
+import { CopyField } from '../../components/channels/CopyField';
 import {
   Button,
-  Card,
   FormField,
   IconButton,
   Loaded,
@@ -19,7 +18,8 @@ import { useCommand } from '../../hooks/useCommand';
 import { useConnection } from '../../hooks/useConnection';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { useWholeList } from '../../hooks/useServerData';
-import { askFirst, showToast } from '../../stores/feedback';
+import { askFirst } from '../../stores/feedback';
+import { copyText } from '../../utils/copyText';
 import { formatDate } from '../../utils/time';
 import { Page } from '../shell/Page';
 
@@ -54,15 +54,8 @@ function NewToken({ token, onDone }: { token: string; onDone(): void }) {
   return (
     <>
       <Notice tone="amber" text="Copy the key now. It is not shown again." />
-      <Card>
-        <Text selectable>{token}</Text>
-      </Card>
-      <Button
-        icon="copy-outline"
-        label="Copy key"
-        onPress={() => void setStringAsync(token).then(() => showToast({ text: 'Copied' }))}
-      />
-      <Button variant="text" label="Done" onPress={onDone} />
+      <CopyField label="Key" value={token} onCopy={copyText} />
+      <Button label="Done" onPress={onDone} />
     </>
   );
 }
@@ -90,11 +83,11 @@ export function ApiKeysScreen() {
             A key lets your online shop read products, and post its orders to this address. It can do nothing
             else.
           </Text>
-          <Card>
-            <Text selectable variant="secondary">
-              {client.origin + fillPath(orderApi.create, { workspaceId })}
-            </Text>
-          </Card>
+          <CopyField
+            label="Address for orders"
+            value={client.origin + fillPath(orderApi.create, { workspaceId })}
+            onCopy={copyText}
+          />
         </Section>
         <Section title="New key">
           {token ? (

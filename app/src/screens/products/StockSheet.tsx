@@ -51,13 +51,7 @@ export function StockSheet({ product, onAdjusted, onClose }: StockSheetProps) {
   return (
     <Sheet title="Adjust stock" onClose={onClose}>
       <Section>
-        <Chips<Direction>
-          isInline
-          label="Direction"
-          choices={DIRECTIONS}
-          value={direction}
-          onChange={setDirection}
-        />
+        <Chips isInline label="Direction" choices={DIRECTIONS} value={direction} onChange={setDirection} />
         <TextField
           autoFocus
           label="Quantity"
@@ -72,7 +66,7 @@ export function StockSheet({ product, onAdjusted, onClose }: StockSheetProps) {
           onSubmitEditing={() => void save()}
         />
         <Field label="Reason">
-          <Chips<AdjustReason>
+          <Chips
             isInline
             label="Reason"
             choices={REASONS[direction].map((value) => ({ value, label: STOCK_REASON_NAMES[value] }))}
