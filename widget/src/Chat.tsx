@@ -19,7 +19,7 @@ export function Chat() {
   const forgetToken = useCallback(() => updateToken(() => ''), [updateToken]);
   const history = useHistory(token, forgetToken);
   const outbox = useOutbox(history.messages, history.add);
-  const { close } = useLauncher(history.messages, token !== '');
+  const { close } = useLauncher(history.messages);
 
   useEffect(() => {
     const introduce = (described: ChatDetails) => {

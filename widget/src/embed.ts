@@ -1,12 +1,12 @@
 /** The script that a shop adds to its pages: a launcher, which opens the hosted chat in a frame. */
 import css from './embed.css';
-import type { ToChat, ToLauncher } from './frameProtocol';
+import { EMBEDDED, type ToChat, type ToLauncher } from './frameProtocol';
 import { ICONS } from './icons';
-import { load, save } from './storage';
+import { storageFor } from './storage';
 
 const chatUrl = new URL('.', (document.currentScript as HTMLScriptElement).src).href.slice(0, -1);
 const { origin } = new URL(chatUrl);
-const startedKey = `started:${chatUrl}`;
+const storage = storageFor(chatUrl);
 
 function create<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,
@@ -27,6 +27,11 @@ const frame = create('iframe', { title: 'Chat', hidden: true });
 const launcher = create('button', { type: 'button' });
 const badge = create('span');
 let unread = 0;
+let isLoaded = false;
+
+function tellChat(news: ToChat): void {
+  if (isLoaded) frame.contentWindow?.postMessage(news, origin);
+}
 
 function render(): void {
   const isShown = !frame.hidden;
@@ -37,11 +42,11 @@ function render(): void {
   );
   launcher.replaceChildren(createIcon(isShown ? ICONS.close : ICONS.chat), badge);
   badge.textContent = unread && !isShown ? String(unread) : '';
-  if (frame.dataset.isReady) frame.contentWindow?.postMessage({ isShown } satisfies ToChat, origin);
+  tellChat({ type: 'shown', isShown });
 }
 
 function loadChat(): void {
-  frame.src ||= chatUrl;
+  frame.src ||= chatUrl + EMBEDDED;
 }
 
 function show(isShown: boolean): void {
@@ -60,17 +65,22 @@ function mount(): void {
   root.append(frame, launcher);
   render();
   // Only someone who has written can have a reply waiting. No one else loads the chat before they open it.
-  if (load(startedKey, false)) loadChat();
+  if (storage.read().token) loadChat();
 }
 
 launcher.addEventListener('click', () => show(Boolean(frame.hidden)));
 
+frame.addEventListener('load', () => {
+  isLoaded = frame.src !== '';
+  tellChat({ type: 'memory', memory: storage.read() });
+});
+storage.watch((memory) => tellChat({ type: 'memory', memory }));
+
 addEventListener('message', ({ source, origin: sender, data }: MessageEvent<ToLauncher>) => {
   if (source !== frame.contentWindow || sender !== origin) return;
   if (data.type === 'close') return show(false);
-  frame.dataset.isReady = 'true';
-  unread = data.unread;
-  if (data.hasStarted) save(startedKey, true);
+  if (data.type === 'remember') return storage.write(data.name, data.value);
+  unread = data.count;
   render();
 });
 

@@ -1,4 +1,5 @@
 import { render } from 'preact';
 import { Chat } from './Chat';
+import { openMemory } from './memory';
 
-render(<Chat />, document.body);
+openMemory(() => render(<Chat />, document.body));

@@ -1,41 +1,32 @@
 import { useEffect, useState } from 'preact/hooks';
 import type { CustomerMessage } from '@support/domain';
-import type { ToChat, ToLauncher } from '../frameProtocol';
+import { hearLauncher, isEmbedded, tellLauncher } from '../launcherLink';
 import { useStored } from './useStored';
 
-const isFramed = parent !== window;
-
-const tell = (news: ToLauncher) => parent.postMessage(news, '*');
-const close = () => tell({ type: 'close' });
+const close = () => tellLauncher({ type: 'close' });
 
 /** Keeps the launcher's unread mark right. `close` is missing when the chat is a page of its own. */
-export function useLauncher(messages: CustomerMessage[], hasStarted: boolean) {
-  const [launcher, setLauncher] = useState<ToChat>();
+export function useLauncher(messages: CustomerMessage[]) {
+  const [isShown, setIsShown] = useState(!isEmbedded);
   const [readSeq, updateReadSeq] = useStored('read', 0);
-  const isShown = launcher?.isShown ?? !isFramed;
   const newestSeq = messages.at(-1)?.seq;
-  const unread = isShown
-    ? 0
-    : messages.filter(({ kind, seq }) => kind !== 'customer' && seq > readSeq).length;
+  const count = isShown ? 0 : messages.filter(({ kind, seq }) => kind !== 'customer' && seq > readSeq).length;
+
+  useEffect(() => hearLauncher((news) => news.type === 'shown' && setIsShown(news.isShown)), []);
 
   useEffect(() => {
-    const listen = ({ source, data }: MessageEvent<ToChat>) =>
-      isFramed && source === parent && setLauncher(data);
     const closeOnEscape = ({ key, isComposing }: KeyboardEvent) =>
       key === 'Escape' && !isComposing && close();
-    addEventListener('message', listen);
     addEventListener('keydown', closeOnEscape);
-    return () => {
-      removeEventListener('message', listen);
-      removeEventListener('keydown', closeOnEscape);
-    };
+    return () => removeEventListener('keydown', closeOnEscape);
   }, []);
 
   useEffect(() => {
     if (isShown && newestSeq) updateReadSeq(() => newestSeq);
   }, [isShown, newestSeq, updateReadSeq]);
 
-  useEffect(() => tell({ type: 'status', unread, hasStarted }), [unread, hasStarted]);
+  // The launcher answers with whether the chat is shown.
+  useEffect(() => tellLauncher({ type: 'unread', count }), [count]);
 
-  return { close: launcher && close };
+  return { close: isEmbedded ? close : undefined };
 }

@@ -1,28 +1,19 @@
-import { useCallback, useEffect, useRef, useState } from 'preact/hooks';
-import { channelId } from '../api';
-import { load, save } from '../storage';
+import { useCallback, useEffect, useState } from 'preact/hooks';
+import { onChangedElsewhere, recall, remember } from '../memory';
 
 /** State that survives a reload, and that the visitor's other tabs share. */
 export function useStored<Value>(name: string, initial: Value) {
-  const key = `${name}:${channelId}`;
-  const [value, setValue] = useState(() => load(key, initial));
-  const latestRef = useRef(value);
-
-  useEffect(() => {
-    const follow = (event: StorageEvent) => {
-      if (event.key === key) setValue((latestRef.current = load(key, latestRef.current)));
-    };
-    addEventListener('storage', follow);
-    return () => removeEventListener('storage', follow);
-  }, [key]);
+  const [fallback] = useState(initial);
+  const [value, setValue] = useState(() => recall(name, fallback));
+  useEffect(() => onChangedElsewhere(() => setValue(recall(name, fallback))), [name, fallback]);
 
   const update = useCallback(
     (change: (current: Value) => Value) => {
-      latestRef.current = change(latestRef.current);
-      save(key, latestRef.current);
-      setValue(latestRef.current);
+      const changed = change(recall(name, fallback));
+      remember(name, changed);
+      setValue(changed);
     },
-    [key],
+    [name, fallback],
   );
   return [value, update] as const;
 }
