@@ -51,8 +51,7 @@ export function ThreadScroller({
       style={SCROLLER}
     >
       <div style={CONTENT}>
-        {/* It stays above whatever loads, so the view must not hold on to it. */}
-        <div style={NO_ANCHOR}>{top}</div>
+        <div style={TOP}>{top}</div>
         {rows
           .slice(0, drawnCount)
           .reverse()
@@ -70,5 +69,6 @@ const SCROLLER: CSSProperties = {
   flexDirection: 'column-reverse',
   overflow: 'hidden auto',
 };
-const NO_ANCHOR: CSSProperties = { overflowAnchor: 'none' };
+/** It stays above whatever loads, so the view must not hold on to it, nor shift when it empties. */
+const TOP: CSSProperties = { overflowAnchor: 'none', height: space.lg };
 const CONTENT: CSSProperties = { flexShrink: 0, paddingBlock: space.md };
