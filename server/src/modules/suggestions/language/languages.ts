@@ -40,7 +40,11 @@ const listOf = (language: Language, words: string[], more: string) =>
 
 /** Words that say little about a text's subject, and much about its language. */
 export const COMMON_WORDS: Record<Language, Set<string>> = {
-  en: listOf('en', english, 'a please just also really regards'),
+  en: listOf(
+    'en',
+    english,
+    'a please just also really regards much want need like get got use sell offer accept',
+  ),
   de: listOf('de', german, 'bitte'),
   fr: listOf('fr', french, 'où comment combien quand plaît'),
   nl: listOf('nl', dutch, 'waar wanneer hoeveel graag'),

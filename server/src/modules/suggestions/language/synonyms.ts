@@ -7,7 +7,7 @@ ship deliver delivery postage courier dispatch
 return send-back sending-back sent-back it-back
 refund reimburse money-back my-money
 exchange swap
-cost price charge fee how-much expensive cheap
+cost price charge fee rate how-much expensive cheap
 damaged broken broke cracked faulty defective smashed torn snapped
 buy bought purchase
 cancel cancellation call-off
@@ -16,7 +16,7 @@ wrong incorrect mistake
 missing lost lose misplace
 discount coupon promo voucher deal
 pay paid payment
-address location
+address location where-are
 abroad international overseas foreign
 collect pick-up pickup it-up
 gift present
@@ -33,11 +33,12 @@ login log-in sign-in
 register sign-up
 stock available restock
 size dimension measurement
-how-long how-soon many-days
+how-long how-soon many-days time working-days business-days
 child children kid
 problem issue trouble
 choose chose select
 begin began start
 send sent
-leaf leaves
+big bigger large larger
+small smaller little tiny
 `;

@@ -94,12 +94,12 @@ export class PassageIndex {
 
   /** A text's features, weighted by rarity and normalized. */
   featuresOf(text: string): Features {
-    const features: Features = new Map();
-    const terms = wordsOf(text).map((word) => this.terms.get(word) ?? this.guess(word));
-    eachFeature(terms, (slot, weight) => {
-      features.set(slot, Math.max(features.get(slot) ?? 0, weight * this.rarity(slot)));
-    });
-    return normalized(features);
+    return this.weigh(this.termsOf(text));
+  }
+
+  /** The same without the common words, which leaves what the text is about. */
+  subjectOf(text: string): Features {
+    return this.weigh(this.termsOf(text).filter(({ isCommon }) => !isCommon));
   }
 
   profileOf(passage: KnowledgePassage): Profile {
@@ -121,6 +121,18 @@ export class PassageIndex {
       .sort((a, b) => b.score - a.score)
       .slice(0, size)
       .map(({ passage }) => passage);
+  }
+
+  private termsOf(text: string): Term[] {
+    return wordsOf(text).map((word) => this.terms.get(word) ?? this.guess(word));
+  }
+
+  private weigh(terms: Term[]): Features {
+    const features: Features = new Map();
+    eachFeature(terms, (slot, weight) => {
+      features.set(slot, Math.max(features.get(slot) ?? 0, weight * this.rarity(slot)));
+    });
+    return normalized(features);
   }
 
   private findLanguages(): void {

@@ -1,5 +1,5 @@
 import type { KnowledgePassage } from '@support/domain';
-import { wordsOf } from '../language/words';
+import { isConvincing, type Scored } from './confidence';
 import { coverage, similarity, type Features } from './features';
 import { combine, type PassageIndex } from './passageIndex';
 
@@ -30,25 +30,24 @@ const NEAREST_LESSONS = 10;
 const WEIGHTS = { text: 0.29, textWithLessons: 0.32, bestSentence: 0.19, name: 0.09, coverage: 0.11 };
 /** The share of its score that a passage loses for the very question for which it was discarded. */
 const DISCARD_PENALTY = 0.5;
-/** Higher cites fewer wrong sources, and also fewer right ones. See docs/suggestions.md. */
-const MIN_CONFIDENCE = 0.65;
 
-function scoreOf({ index, lessons }: Library, question: Features, passage: KnowledgePassage): number {
+function scoreOf({ index, lessons }: Library, question: Features, passage: KnowledgePassage): Scored {
   const own = lessons.filter((lesson) => lesson.passage === passage);
   const taught = own.filter((lesson) => !lesson.isDiscarded).map((lesson) => lesson.features);
   const closest = (texts: Features[]) => Math.max(0, ...texts.map((text) => similarity(question, text)));
 
   const { names, sentences, whole } = index.profileOf(passage);
-  const withLessons = taught.length > 0 ? combine([...names, ...sentences, ...taught]) : whole;
+  const known = taught.length > 0 ? combine([...names, ...sentences, ...taught]) : whole;
   const score =
     WEIGHTS.text * similarity(question, whole) +
-    WEIGHTS.textWithLessons * similarity(question, withLessons) +
+    WEIGHTS.textWithLessons * similarity(question, known) +
     WEIGHTS.bestSentence * closest([...names.slice(0, 1), ...sentences, ...taught]) +
     WEIGHTS.name * closest(names) +
-    WEIGHTS.coverage * coverage(question, withLessons);
+    WEIGHTS.coverage * coverage(question, known);
 
   const discarded = closest(own.filter((lesson) => lesson.isDiscarded).map((lesson) => lesson.features));
-  return score * (1 - DISCARD_PENALTY * Math.max(0, discarded ** 2 - closest(taught) ** 2));
+  const penalty = DISCARD_PENALTY * Math.max(0, discarded ** 2 - closest(taught) ** 2);
+  return { passage, known, score: score * (1 - penalty) };
 }
 
 export function rank(library: Library, text: string): Ranking {
@@ -62,13 +61,10 @@ export function rank(library: Library, text: string): Ranking {
     ...taught.map(({ passage }) => passage),
   ]);
   const scored = [...candidates]
-    .map((passage) => ({ passage, score: scoreOf(library, question, passage) }))
+    .map((passage) => scoreOf(library, question, passage))
     .filter(({ score }) => score > 0)
     .sort((a, b) => b.score - a.score);
 
-  const [best = 0, next = 0] = scored.map(({ score }) => score);
-  // The top score plus its lead. A long question scores lower against everything, so its length counts too.
-  const confidence = (best + (best - next)) * wordsOf(text).length ** 0.2;
   const passages = scored.map(({ passage }) => passage);
-  return { passages, answer: confidence >= MIN_CONFIDENCE ? passages[0] : undefined };
+  return { passages, answer: isConvincing(library.index, text, scored) ? passages[0] : undefined };
 }
