@@ -1,11 +1,10 @@
 import { createHmac, randomUUID } from 'node:crypto';
-import { once } from 'node:events';
-import { createServer, type IncomingHttpHeaders } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { IncomingHttpHeaders } from 'node:http';
 import { text } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 import type { Channel } from '@support/domain';
 import { TestClient } from './client';
+import { serveLocally } from './localServer';
 import type { Team } from './team';
 
 export const ALLOW_LOOPBACK = { allowedPrivateRanges: ['127.0.0.1'] };
@@ -34,16 +33,15 @@ export async function connectGateway({ manager }: Team, type = 'whatsapp') {
     /** Gives the status with which a reply is answered. */
     answer: (_posted: Posted): number | Promise<number> => 200,
   };
-  const server = createServer(async (request, response) => {
+  const server = await serveLocally(async (request, response) => {
     const raw = await text(request);
     const posted = { headers: request.headers, raw, body: JSON.parse(raw) as Posted['body'] };
     gateway.received.push(posted);
     response.writeHead(await gateway.answer(posted)).end(JSON.stringify({ message: 'Says the gateway' }));
-  }).listen(0, '127.0.0.1');
-  onTestFinished(() => void server.close().closeAllConnections());
-  await once(server, 'listening');
+  });
+  onTestFinished(server.close);
 
-  const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}/replies`;
+  const url = `${server.url}/replies`;
   const channel = (await manager.post('/channels', { type, url })) as Channel;
   const { secret } = (await manager.post(`/channels/${channel.id}/secret`, {})) as { secret: string };
   const { webhookUrl } = (await manager.get(`/channels/${channel.id}/setup`)) as { webhookUrl: string };

@@ -58,7 +58,13 @@ function piecesOf(lines: string[], after: string | undefined): Piece[] {
 
   const body = rest.flatMap(unfold);
   const second = rest[0] ?? after;
-  const isHeaded = looksLikeHeading(first) && second !== undefined && !(rest[0] && looksLikeHeading(second));
+  // Quoted without its "We cannot take back:", a list would say the opposite.
+  const introducesList = first.endsWith(':') && LIST_MARK.test(second ?? '');
+  const isHeaded =
+    looksLikeHeading(first) &&
+    !introducesList &&
+    second !== undefined &&
+    !(rest[0] && looksLikeHeading(second));
   const head: Piece[] = isHeaded ? [{ heading: first.replace(/:$/, ''), level: PLAIN_LEVEL }] : [];
   const unfolded = isHeaded ? body : [...unfold(first), ...body];
 

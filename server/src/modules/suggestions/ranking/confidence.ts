@@ -8,10 +8,12 @@ export interface Scored {
   score: number;
   /** Its features, with those of the questions that it was taught. */
   known: Features;
+  /** From 0 to 1: how like this question is to one for which the passage was discarded. */
+  doubt: number;
 }
 
-/** What each sign says of a match. They come from a logistic fit; see docs/suggestions.md. */
-const WEIGHTS = { score: 9.5, rival: -5, field: -6, length: 0.45, asked: 2.3, named: 1.3 };
+/** What each sign says of a match. docs/suggestions.md tells how they were chosen. */
+const WEIGHTS = { score: 9.5, rival: -5, field: -6, length: 0.45, asked: 2.3, named: 1.3, doubt: -2 };
 /** Higher cites fewer wrong sources, and also fewer right ones. */
 const ENOUGH = 3.65;
 
@@ -30,6 +32,7 @@ export function isConvincing(index: PassageIndex, question: string, [best, ...re
     WEIGHTS.score * best.score +
     WEIGHTS.rival * (rival?.score ?? 0) +
     WEIGHTS.field * field +
+    WEIGHTS.doubt * best.doubt +
     // A long question scores lower against everything.
     WEIGHTS.length * Math.log(wordsOf(question).length) +
     WEIGHTS.asked * coverage(index.subjectOf(question), best.known) +

@@ -46,8 +46,8 @@ function scoreOf({ index, lessons }: Library, question: Features, passage: Knowl
     WEIGHTS.coverage * coverage(question, known);
 
   const discarded = closest(own.filter((lesson) => lesson.isDiscarded).map((lesson) => lesson.features));
-  const penalty = DISCARD_PENALTY * Math.max(0, discarded ** 2 - closest(taught) ** 2);
-  return { passage, known, score: score * (1 - penalty) };
+  const doubt = Math.max(0, discarded ** 2 - closest(taught) ** 2);
+  return { passage, known, doubt, score: score * (1 - DISCARD_PENALTY * doubt) };
 }
 
 export function rank(library: Library, text: string): Ranking {
