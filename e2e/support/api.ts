@@ -2,12 +2,13 @@ import type { Role } from '@support/domain';
 
 /** JSON calls below one address, with one token. A refusal throws. */
 export function jsonClient(baseUrl: string, token?: string) {
-  async function send(method: string, path: string, body?: object) {
+  async function send(method: string, path: string, body?: object, idempotencyKey?: string) {
     const response = await fetch(baseUrl + path, {
       method,
       body: body && JSON.stringify(body),
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
+        ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
         ...(body && { 'content-type': 'application/json' }),
       },
     });
@@ -17,7 +18,7 @@ export function jsonClient(baseUrl: string, token?: string) {
   return {
     token,
     get: (path: string) => send('GET', path),
-    post: (path: string, body?: object) => send('POST', path, body),
+    post: (path: string, body?: object, idempotencyKey?: string) => send('POST', path, body, idempotencyKey),
     patch: (path: string, body: object) => send('PATCH', path, body),
     delete: (path: string) => send('DELETE', path),
   };

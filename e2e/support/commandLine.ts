@@ -3,6 +3,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { onTestFinished } from 'vitest';
+import { createTestDatabase } from '../../server/src/testing/database';
 import { startProduct, type Program } from './program';
 
 const MAIN = resolve(import.meta.dirname, '../..', process.env.ASSETS_DIR ?? 'dist', 'server/main.js');
@@ -25,6 +26,14 @@ export function scratchFolder(): string {
   const folder = mkdtempSync(join(tmpdir(), 'support-workspace-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   return folder;
+}
+
+/** The address of a new database that lasts as long as the test. */
+export async function newPostgresDatabase(): Promise<string | undefined> {
+  const { url, drop } = await createTestDatabase();
+  if (!url) throw new Error('Set TEST_DATABASE_URL, as `npm run test:e2e` does');
+  onTestFinished(drop);
+  return url;
 }
 
 /** The built server, for the length of the test. */

@@ -1,14 +1,23 @@
 import { execFileSync } from 'node:child_process';
+import { randomInt } from 'node:crypto';
 import { once } from 'node:events';
 import { chownSync, mkdtempSync } from 'node:fs';
-import { createServer, type AddressInfo } from 'node:net';
+import { createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-async function freePort(): Promise<number> {
-  const probe = createServer().listen(0, '127.0.0.1');
-  await once(probe, 'listening');
-  const { port } = probe.address() as AddressInfo;
+/**
+ * A free port for a server that will be restarted. It lies below the range that the system hands out, so
+ * no other test's connection or `PORT=0` can take it meanwhile.
+ */
+export async function reservedPort(): Promise<number> {
+  const port = randomInt(10_000, 30_000);
+  const probe = createServer().listen(port, '127.0.0.1');
+  try {
+    await once(probe, 'listening');
+  } catch {
+    return reservedPort();
+  }
   await once(probe.close(), 'close');
   return port;
 }
@@ -20,5 +29,5 @@ export async function homeForDaemon(name: string) {
   const [uid, gid] = [Number(id('-u')), Number(id('-g'))];
   const folder = mkdtempSync(join(tmpdir(), `${name}-`));
   chownSync(folder, uid, gid);
-  return { user: id('-un'), group: id('-gn'), uid, gid, folder, port: await freePort() };
+  return { user: id('-un'), group: id('-gn'), uid, gid, folder, port: await reservedPort() };
 }

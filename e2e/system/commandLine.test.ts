@@ -2,9 +2,8 @@ import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { createTestDatabase } from '../../server/src/testing';
 import { jsonClient } from '../support/api';
-import { runCommandLine, scratchFolder, serveForTest } from '../support/commandLine';
+import { newPostgresDatabase, runCommandLine, scratchFolder, serveForTest } from '../support/commandLine';
 import { OWNER, setUpByHttp, signInByHttp } from '../support/owner';
 
 const oneLine = (pattern: string) => ({
@@ -12,13 +11,6 @@ const oneLine = (pattern: string) => ({
   output: expect.stringMatching(new RegExp(`^.*${pattern}.*\n$`)),
 });
 const keyIn = (folder: string) => readFileSync(join(folder, 'secret.key'), 'utf8');
-
-async function newPostgresDatabase(): Promise<string | undefined> {
-  const { url, drop } = await createTestDatabase();
-  if (!url) throw new Error('Set TEST_DATABASE_URL, as `npm run test:e2e` does');
-  onTestFinished(drop);
-  return url;
-}
 
 describe('starting', () => {
   it('explains a taken port, a folder in use, a bad setting or a wrong command in one line', async () => {

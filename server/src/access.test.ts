@@ -5,27 +5,10 @@ import { can, FEATURES, isPermission, ROLES } from '@support/domain';
 import { startServer } from './server';
 import { TestClient, testConfig, useServer } from './testing';
 import { furnish } from './testing/furnish';
+import { listRoutes, pathOf, W } from './testing/routes';
 
-const W = '/workspaces/:workspaceId';
-
-const routes = [];
-const server = useServer(
-  { allowedPrivateRanges: ['127.0.0.1'] },
-  {
-    extend: (app) =>
-      app.addHook('onRoute', ({ method: methods, url, config, schema }) => {
-        for (const method of [methods].flat().filter((name) => name !== 'HEAD')) {
-          routes.push({
-            name: `${method} ${url.replace(W, 'W')}`,
-            method,
-            url,
-            access: config.access,
-            schema,
-          });
-        }
-      }),
-  },
-);
+const { routes, options } = listRoutes();
+const server = useServer({ allowedPrivateRanges: ['127.0.0.1'] }, options);
 const workspaceRoutes = () => routes.filter(({ access }) => isPermission(access));
 
 let first;
@@ -53,14 +36,9 @@ function bodyFor({ name, schema }) {
 
 /** `idOf(segment, isLast)` fills each id in the path; by default with one that names nothing. */
 async function statusOf(route, token, workspaceId, idOf = () => randomUUID()) {
-  const segments = route.url.replace(':workspaceId', workspaceId).split('/');
-  const last = segments.findLastIndex((segment) => segment.startsWith(':'));
-  const path = await Promise.all(
-    segments.map((segment, at) => (segment.startsWith(':') ? idOf(segments[at - 1], at === last) : segment)),
-  );
   const response = await new TestClient(server.url, token).fetch(
     route.method,
-    path.join('/'),
+    await pathOf(route, workspaceId, idOf),
     bodyFor(route),
   );
   await response.arrayBuffer();

@@ -14,12 +14,13 @@ export interface Attempt {
   file?: Upload;
 }
 
-function keyOf({ services }: Runtime, { request, callerId, file }: Attempt) {
+function keyOf({ services }: Runtime, { endpoint, request, callerId, file }: Attempt) {
   const key = request.headers['idempotency-key'];
   if (typeof key !== 'string' || key === '') return undefined;
   if (key.length > MAX_KEY_LENGTH)
     throw invalid(`Idempotency-Key can be at most ${MAX_KEY_LENGTH} characters`);
-  const asked = JSON.stringify([request.method, request.url, request.body, file?.name]);
+  // A body that the endpoint does not take has passed no rules, and may be nested without end.
+  const asked = JSON.stringify([request.method, request.url, endpoint.body && request.body, file?.name]);
   return {
     id: hashToken(`${callerId} ${key}`),
     fingerprint: services.secrets.digest(asked, file?.bytes ?? ''),

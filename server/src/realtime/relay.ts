@@ -17,8 +17,9 @@ export function relayThroughPostgres(io: Server, pool: Pool, log: Logger): void 
   /** The adapter asks for a connection only to listen on it, and again when that one is lost. */
   async function connect(): Promise<PoolClient> {
     const listener = await pool.connect();
-    // It drains when the adapter's LISTEN has been answered.
-    if (hasMissedEvents) listener.on('drain', readmitEveryone);
+    // The adapter sends one LISTEN for each namespace, and the connection drains after each.
+    let unanswered = namespaces.length;
+    if (hasMissedEvents) listener.on('drain', () => --unanswered === 0 && readmitEveryone());
     return listener.once('end', () => {
       hasMissedEvents = true;
       // The adapter never gives a lost connection back, and the pool would wait for it forever.

@@ -13,7 +13,7 @@ export interface Scored {
 }
 
 /** What each sign says of a match. docs/suggestions.md tells how they were chosen. */
-const WEIGHTS = { score: 9.5, rival: -5, field: -6, length: 0.45, asked: 2.3, named: 1.3, doubt: -2 };
+const WEIGHTS = { score: 9.5, rival: -5, field: -6, length: 0.45, asked: 2.3, named: 1.3, doubt: -3 };
 /** Higher cites fewer wrong sources, and also fewer right ones. */
 const ENOUGH = 3.65;
 
