@@ -4,7 +4,9 @@ import { newId } from '../../db';
 
 const assignedTo = (memberId: string | null) => `assignee:${memberId ?? UNASSIGNED}`;
 
-function bucketsOf({ status, assigneeId, unread }: Conversation): string[] {
+type Tallied = Pick<Conversation, 'status' | 'assigneeId' | 'unread'>;
+
+function bucketsOf({ status, assigneeId, unread }: Tallied): string[] {
   if (status === 'resolved') return [status];
   return [status, assignedTo(assigneeId), ...(unread ? ['unread'] : [])];
 }
@@ -35,7 +37,7 @@ async function addTo({ db, workspaceId }: Tx, bucket: string, amount: number): P
 }
 
 /** `before` is missing for a new conversation. */
-export async function retally(tx: Tx, before: Conversation | undefined, after: Conversation): Promise<void> {
+export async function retally(tx: Tx, before: Tallied | undefined, after: Tallied): Promise<void> {
   const was = before ? bucketsOf(before) : [];
   const is = bucketsOf(after);
   for (const bucket of was) if (!is.includes(bucket)) await addTo(tx, bucket, -1);
