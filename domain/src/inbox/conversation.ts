@@ -89,6 +89,9 @@ export const conversationApi = {
   }).returns<Conversation>(),
 };
 
+export const conversationSortKey = ({ lastMessageAt, id }: Pick<Conversation, 'lastMessageAt' | 'id'>) =>
+  `${lastMessageAt}_${id}`;
+
 export const conversations: Collection<Conversation, ConversationFilter> = {
   name: 'conversations',
   list: conversationApi.list,
@@ -101,5 +104,5 @@ export const conversations: Collection<Conversation, ConversationFilter> = {
     if (assignee && !status && conversation.status === 'resolved') return false;
     return q ? undefined : true;
   },
-  sortKey: ({ lastMessageAt, id }) => `${lastMessageAt}_${id}`,
+  sortKey: conversationSortKey,
 };

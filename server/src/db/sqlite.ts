@@ -23,13 +23,16 @@ const DECODERS: Record<string, (stored: unknown) => unknown> = {
 
 const encode = (values: readonly unknown[]) => values.map((v) => (typeof v === 'boolean' ? Number(v) : v));
 
-function translating(statement: Database.Statement<unknown[], Row>): SqliteStatement {
-  const decoders = (statement.reader ? statement.columns() : []).flatMap(({ name, type }) => {
-    const decode = DECODERS[type ?? ''];
-    return decode ? [{ name, decode }] : [];
-  });
-  const decodeRow = (row: Row) => {
-    for (const { name, decode } of decoders) if (row[name] !== null) row[name] = decode(row[name]);
+function translating(statement: Database.Statement<unknown[], unknown[]>): SqliteStatement {
+  // Rows come as arrays, because the driver makes objects more slowly than JavaScript does.
+  const columns = (statement.reader ? statement.raw().columns() : []).map(({ name, type }, at) => ({
+    name,
+    at,
+    decode: DECODERS[type ?? ''],
+  }));
+  const decodeRow = (cells: unknown[]) => {
+    const row: Row = {};
+    for (const { name, at, decode } of columns) row[name] = decode && cells[at] !== null ? decode(cells[at]) : cells[at];
     return row;
   };
   return {
@@ -66,6 +69,8 @@ export function sqliteDialect(dataDir: string | null): Dialect {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // Most commits change the same few pages, so fewer checkpoints write much less.
+  database.pragma('wal_autocheckpoint = 8000');
 
   const statements = new LRUCache<string, SqliteStatement>({
     max: 500,

@@ -1,6 +1,6 @@
-import { sql, type InferResult, type SqlBool } from 'kysely';
+import { sql, type InferResult, type NotNull, type SqlBool } from 'kysely';
 import {
-  conversations,
+  conversationSortKey,
   UNASSIGNED,
   type Conversation,
   type ConversationFilter,
@@ -13,9 +13,11 @@ import { fetchPage, mapPage } from '../../db';
 const selectConversations = ({ db, workspaceId }: Scope) =>
   db
     .selectFrom('conversations')
-    .innerJoin('customers', 'customers.id', 'conversations.customerId')
+    // Both databases leave out a left join when none of its columns is selected.
+    .leftJoin('customers', 'customers.id', 'conversations.customerId')
     .selectAll('conversations')
     .select(['customers.version as customerVersion', 'name', 'email', 'phone', 'isEmailVerified'])
+    .$narrowType<{ customerVersion: NotNull; isEmailVerified: NotNull }>()
     .where('conversations.workspaceId', '=', workspaceId);
 
 export type ConversationQuery = ReturnType<typeof selectConversations>;
@@ -98,14 +100,15 @@ export async function sortKeyAt(
   filter: ConversationFilter,
   offset: number,
 ): Promise<string | undefined> {
-  const row = await filterConversations(scope, filter).limit(1).offset(offset).executeTakeFirst();
-  return row && conversations.sortKey(toConversation(row));
+  const places = filterConversations(scope, filter).clearSelect().select(['lastMessageAt', 'conversations.id']);
+  const row = await places.limit(1).offset(offset).executeTakeFirst();
+  return row && conversationSortKey(row);
 }
 
 export async function pageConversations(
   query: ConversationQuery,
   request: PageRequest,
 ): Promise<Page<Conversation>> {
-  const page = await fetchPage(query, request, (row) => conversations.sortKey(toConversation(row)));
+  const page = await fetchPage(query, request, conversationSortKey);
   return mapPage(page, toConversation);
 }

@@ -29,7 +29,8 @@ export const COLUMNS = [
 /** Behind both the lists and Overview's count, so that the two agree. */
 function matching({ db, workspaceId }: Scope, filter: OrderFilter) {
   const { q, fulfillment, day, timeZone = 'UTC', customerId, customerEmail } = filter;
-  let matches = db.selectFrom('orders').where('workspaceId', '=', workspaceId);
+  const inWorkspace = db.selectFrom('orders').where('workspaceId', '=', workspaceId);
+  let matches = inWorkspace;
   if (q) matches = matches.where(matchesSearch('searchText', q));
   if (fulfillment) matches = matches.where('fulfillment', '=', fulfillment);
   if (day) {
@@ -37,9 +38,12 @@ function matching({ db, workspaceId }: Scope, filter: OrderFilter) {
     matches = matches.where('createdAt', '>=', start).where('createdAt', '<', end);
   }
   if (customerId || customerEmail) {
-    matches = matches.where((eb) =>
-      eb.or({ customerId: customerId || undefined, customerEmail: customerEmail ?? undefined }),
-    );
+    // A union, because for an `or` SQLite passes over both indexes and reads every order.
+    const places = inWorkspace.select(['createdAt', 'id']);
+    const bought = places
+      .where('customerId', '=', customerId ?? null)
+      .unionAll(places.where('customerEmail', '=', customerEmail ?? null));
+    matches = matches.where(sql<SqlBool>`("createdAt", id) in ${bought}`);
   }
   return matches;
 }

@@ -9,9 +9,9 @@ const server = useServer();
 
 /** With these, a handful of conversations takes each way through the search that a million would. */
 const PLANS = {
-  'reading the list': SEARCH_PLAN,
-  'the index': { ...SEARCH_PLAN, shortRead: 0 },
-  'a long read, then the index': { shortRead: 1, fewHits: 0, manyHits: 1, longRead: 4 },
+  'reading the list': { ...SEARCH_PLAN, commonHits: 1 },
+  'the index': { ...SEARCH_PLAN, commonHits: 1e6 },
+  'a read, then the index': { commonHits: 1e6, fewHits: 0, manyHits: 1, readLength: 4 },
 };
 
 function write({ run }: Team, body: string) {

@@ -7,14 +7,16 @@ import { withMatches } from './matches';
 import { holdsAll, phrasesOf, type Phrase } from './terms';
 
 export const SEARCH_PLAN = {
-  /** How many of the newest conversations are read through first. */
-  shortRead: 200,
+  /** A word counts as common when this many of the newest `SAMPLE_SIZE` entries hold it. */
+  commonHits: 5,
   /** Up to this many hits, looking each one up is quicker than passing down the list's index. */
   fewHits: 800,
-  /** From this many, the long read is likely to fill a page. */
+  /** From this many, reading through the list is likely to fill a page. */
   manyHits: 2500,
-  longRead: 3000,
+  /** How many conversations are read through at most. */
+  readLength: 3000,
 };
+const SAMPLE_SIZE = 1000;
 
 function hitsOf({ db }: Scope, phrases: Phrase[]) {
   const terms = phrases.flatMap(({ terms, isPrefix }) => terms.map((text) => ({ text, isPrefix })));
@@ -25,6 +27,13 @@ async function countHits(scope: Scope, phrases: Phrase[], atMost: number): Promi
   const hits = hitsOf(scope, phrases).select(sql.lit(1).as('hit')).limit(atMost);
   const query = scope.db.selectFrom(hits.as('first')).select((eb) => eb.fn.countAll<number>().as('count'));
   return (await query.executeTakeFirstOrThrow()).count;
+}
+
+/** Spares the count, for which the index must gather every hit of an unfinished word. */
+async function isCommonLately({ db }: Scope, phrases: Phrase[], atLeast: number): Promise<boolean> {
+  const sample = db.selectFrom('searchEntries').select('terms').orderBy('id', 'desc').limit(SAMPLE_SIZE);
+  const query = db.selectFrom(sample.as('sample')).select(sql.lit(1).as('hit')).where(holdsAll(phrases));
+  return (await query.limit(atLeast).execute()).length === atLeast;
 }
 
 /** The page, if reading through the first `count` conversations of the list settles it. */
@@ -46,8 +55,8 @@ async function readThrough(scope: Scope, filter: ConversationFilter, phrases: Ph
 
 /**
  * An index finds a rare word at once, but for a common one it gives more hits than can be sorted in time.
- * The newest conversations soon fill a page with a common word, and never with a rare one. So the two
- * ways take turns, and both give the same page.
+ * The newest conversations soon fill a page with a common word, and never with a rare one. Both ways
+ * give the same page.
  */
 async function findPage(
   scope: Scope,
@@ -55,12 +64,10 @@ async function findPage(
   phrases: Phrase[],
   plan: typeof SEARCH_PLAN,
 ) {
-  const early = await readThrough(scope, filter, phrases, plan.shortRead);
-  if (early) return early;
-
-  const hitCount = await countHits(scope, phrases, plan.manyHits);
-  const later = hitCount === plan.manyHits && (await readThrough(scope, filter, phrases, plan.longRead));
-  if (later) return later;
+  const isCommon = await isCommonLately(scope, phrases, plan.commonHits);
+  const hitCount = isCommon ? plan.manyHits : await countHits(scope, phrases, plan.manyHits);
+  const page = hitCount === plan.manyHits && (await readThrough(scope, filter, phrases, plan.readLength));
+  if (page) return page;
 
   const ids = hitsOf(scope, phrases).select('conversationId').where(holdsAll(phrases));
   // Asked for by their whole place in the list, they are looked up one by one.
