@@ -32,7 +32,8 @@ function translating(statement: Database.Statement<unknown[], unknown[]>): Sqlit
   }));
   const decodeRow = (cells: unknown[]) => {
     const row: Row = {};
-    for (const { name, at, decode } of columns) row[name] = decode && cells[at] !== null ? decode(cells[at]) : cells[at];
+    for (const { name, at, decode } of columns)
+      row[name] = decode && cells[at] !== null ? decode(cells[at]) : cells[at];
     return row;
   };
   return {

@@ -100,7 +100,9 @@ export async function sortKeyAt(
   filter: ConversationFilter,
   offset: number,
 ): Promise<string | undefined> {
-  const places = filterConversations(scope, filter).clearSelect().select(['lastMessageAt', 'conversations.id']);
+  const places = filterConversations(scope, filter)
+    .clearSelect()
+    .select(['lastMessageAt', 'conversations.id']);
   const row = await places.limit(1).offset(offset).executeTakeFirst();
   return row && conversationSortKey(row);
 }
