@@ -1,6 +1,6 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo, useState, type ComponentType } from 'react';
+import { useEffect, useMemo, useState, type ComponentType } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { PRODUCT_NAME } from '../config';
 import { useConnection } from '../hooks/useConnection';
@@ -13,6 +13,7 @@ import { linking } from './linking';
 import { navigationRef } from './navigationRef';
 import type { RootParams } from './params';
 import { startingState, rememberPlace } from './place';
+import { loadSecondaryScreens } from './secondary';
 import { stackScreens } from './stackScreens';
 import { Rail, Tabs } from './Tabs';
 
@@ -36,6 +37,8 @@ export function RootNavigator() {
   const { workspaceId, status, cache } = useConnection();
   const [owner] = useState(() => `${useAccount.getState().user?.id} ${workspaceId}`);
   const [initialState] = useState(() => startingState(owner));
+
+  useEffect(loadSecondaryScreens, []);
 
   function remember(): void {
     rememberPlace(owner, navigationRef.getRootState());

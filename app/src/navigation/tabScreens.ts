@@ -1,10 +1,9 @@
 import type { Area } from '../components/shell/AreaBar';
 import { InboxScreen } from '../screens/inbox/InboxScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
-import { OrdersScreen } from '../screens/orders/OrdersScreen';
 import { OverviewScreen } from '../screens/overview/OverviewScreen';
-import { ProductsScreen } from '../screens/products/ProductsScreen';
 import type { ScreenSpec, TabParams } from './params';
+import { secondary } from './secondary';
 
 type TabSpec = Area<keyof TabParams> & Pick<ScreenSpec, 'component' | 'permission'>;
 
@@ -25,14 +24,14 @@ export const tabScreens: TabSpec[] = [
   },
   {
     name: 'Orders',
-    component: OrdersScreen,
+    component: secondary('OrdersScreen'),
     permission: 'orders.read',
     icon: 'receipt-outline',
     activeIcon: 'receipt',
   },
   {
     name: 'Products',
-    component: ProductsScreen,
+    component: secondary('ProductsScreen'),
     permission: 'products.read',
     icon: 'pricetags-outline',
     activeIcon: 'pricetags',

@@ -2,7 +2,8 @@ import type { Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { IMAPS_PORT, SMTPS_PORT, type ChannelFields } from '@support/domain';
 import { space } from '../../theme';
-import { FormField, Text } from '../ui';
+import { FormField } from '../form';
+import { Text } from '../ui';
 
 const VERBATIM = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
 

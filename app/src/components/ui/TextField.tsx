@@ -1,5 +1,4 @@
 import { useContext, useState } from 'react';
-import { useController, type Control, type FieldValues, type Path } from 'react-hook-form';
 import { useColors } from '../../theme';
 import { Field, useFieldStyles, type FieldProps } from './Field';
 import { InputContext, type InputProps } from './inputContext';
@@ -35,28 +34,5 @@ export function TextField({ label, hint, error, onFocus, onBlur, style, ...input
         {...input}
       />
     </Field>
-  );
-}
-
-interface FormFieldProps<Values extends FieldValues> extends TextFieldProps {
-  control: Control<Values>;
-  name: Path<Values>;
-}
-
-/** A text field bound to one value of a form. */
-export function FormField<Values extends FieldValues>({ control, name, ...rest }: FormFieldProps<Values>) {
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
-  return (
-    <TextField
-      ref={ref}
-      value={String(value ?? '')}
-      onChangeText={onChange}
-      onBlur={onBlur}
-      error={fieldState.error?.message}
-      {...rest}
-    />
   );
 }

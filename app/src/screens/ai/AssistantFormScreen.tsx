@@ -12,7 +12,8 @@ import {
   type KnowledgeSource,
 } from '@support/domain';
 import { LinkSwitches } from '../../components/ai/LinkSwitches';
-import { FormField, Loaded, Row, SaveButton, Scroll, Section, SwitchRow } from '../../components/ui';
+import { FormField } from '../../components/form';
+import { Loaded, Row, SaveButton, Scroll, Section, SwitchRow } from '../../components/ui';
 import { useCommand } from '../../hooks/useCommand';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { useRead, useRecord, useWholeList } from '../../hooks/useServerData';

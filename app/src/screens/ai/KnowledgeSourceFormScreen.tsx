@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 import { knowledgeApi, knowledgeSourceInput, knowledgeSources, type KnowledgeSource } from '@support/domain';
-import { Chips, FormField, Loaded, SaveButton, Scroll, Section } from '../../components/ui';
+import { FormField } from '../../components/form';
+import { Chips, Loaded, SaveButton, Scroll, Section } from '../../components/ui';
 import { useCommand } from '../../hooks/useCommand';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import type { ScreenProps } from '../../navigation/params';

@@ -1,10 +1,5 @@
 import type { Screens } from '../../navigation/params';
-import { EditAssistantScreen, NewAssistantScreen } from './AssistantFormScreen';
-import { AssistantScreen } from './AssistantScreen';
-import { AssistantsScreen } from './AssistantsScreen';
-import { EditKnowledgeSourceScreen, NewKnowledgeSourceScreen } from './KnowledgeSourceFormScreen';
-import { KnowledgeSourceScreen } from './KnowledgeSourceScreen';
-import { KnowledgeSourcesScreen } from './KnowledgeSourcesScreen';
+import { secondary } from '../../navigation/secondary';
 
 export type AiParams = {
   KnowledgeSources: undefined;
@@ -25,45 +20,50 @@ export const aiScreens: Screens<AiParams> = {
     ...ofKnowledge,
     path: 'knowledge-sources',
     title: 'Knowledge sources',
-    component: KnowledgeSourcesScreen,
+    component: secondary('KnowledgeSourcesScreen'),
     menu: { group: 'Support', icon: 'book-outline' },
   },
   NewKnowledgeSource: {
     ...ofKnowledge,
     path: 'knowledge-sources/new',
     title: 'New source',
-    component: NewKnowledgeSourceScreen,
+    component: secondary('NewKnowledgeSourceScreen'),
   },
   KnowledgeSource: {
     ...ofKnowledge,
     path: 'knowledge-sources/:id',
     title: 'Knowledge source',
-    component: KnowledgeSourceScreen,
+    component: secondary('KnowledgeSourceScreen'),
   },
   EditKnowledgeSource: {
     ...ofKnowledge,
     path: 'knowledge-sources/:id/edit',
     title: 'Edit source',
-    component: EditKnowledgeSourceScreen,
+    component: secondary('EditKnowledgeSourceScreen'),
   },
   Assistants: {
     ...ofAssistants,
     path: 'assistants',
     title: 'AI assistants',
-    component: AssistantsScreen,
+    component: secondary('AssistantsScreen'),
     menu: { group: 'Support', icon: 'sparkles-outline' },
   },
   NewAssistant: {
     ...ofAssistants,
     path: 'assistants/new',
     title: 'New assistant',
-    component: NewAssistantScreen,
+    component: secondary('NewAssistantScreen'),
   },
-  Assistant: { ...ofAssistants, path: 'assistants/:id', title: 'Assistant', component: AssistantScreen },
+  Assistant: {
+    ...ofAssistants,
+    path: 'assistants/:id',
+    title: 'Assistant',
+    component: secondary('AssistantScreen'),
+  },
   EditAssistant: {
     ...ofAssistants,
     path: 'assistants/:id/edit',
     title: 'Edit assistant',
-    component: EditAssistantScreen,
+    component: secondary('EditAssistantScreen'),
   },
 };

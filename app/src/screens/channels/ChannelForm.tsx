@@ -11,7 +11,8 @@ import {
 } from '@support/domain';
 import { GatewayNotice } from '../../components/channels/GatewayNotice';
 import { MailboxFields } from '../../components/channels/MailboxFields';
-import { FormField, SaveButton, Scroll, Section } from '../../components/ui';
+import { FormField } from '../../components/form';
+import { SaveButton, Scroll, Section } from '../../components/ui';
 import { useSaveForm } from '../../hooks/useSaveForm';
 
 interface ChannelFormProps {

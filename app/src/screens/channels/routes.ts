@@ -1,6 +1,5 @@
 import type { Screens } from '../../navigation/params';
-import { ChannelScreen } from './ChannelScreen';
-import { ChannelsScreen } from './ChannelsScreen';
+import { secondary } from '../../navigation/secondary';
 import { webScreens } from './webRoutes';
 import type { WebChannelParams } from './webParams';
 
@@ -17,10 +16,10 @@ export const channelScreens: Screens<EverywhereParams> = {
   Channels: {
     path: 'channels',
     title: 'Channels',
-    component: ChannelsScreen,
+    component: secondary('ChannelsScreen'),
     permission,
     menu: { group: 'Support', icon: 'git-network-outline' },
   },
-  Channel: { path: 'channels/:id', title: 'Channel', component: ChannelScreen, permission },
+  Channel: { path: 'channels/:id', title: 'Channel', component: secondary('ChannelScreen'), permission },
   ...webScreens,
 };

@@ -1,6 +1,5 @@
 import type { Screens } from '../../navigation/params';
-import { ChannelSettingsScreen } from './ChannelSettingsScreen';
-import { ConnectChannelScreen } from './ConnectChannelScreen';
+import { secondary } from '../../navigation/secondary.web';
 import { CONNECT_PATH, settingsPath, type WebChannelParams } from './webParams';
 
 const permission = 'channels.manage';
@@ -9,13 +8,13 @@ export const webScreens: Screens<WebChannelParams> = {
   ConnectChannel: {
     path: CONNECT_PATH,
     title: 'Connect a channel',
-    component: ConnectChannelScreen,
+    component: secondary('ConnectChannelScreen'),
     permission,
   },
   ChannelSettings: {
     path: settingsPath(':id'),
     title: 'Channel settings',
-    component: ChannelSettingsScreen,
+    component: secondary('ChannelSettingsScreen'),
     permission,
   },
 };

@@ -7,7 +7,8 @@ import {
   type Conversation,
   type Customer,
 } from '@support/domain';
-import { Button, FormField, Loaded, SaveButton, Scroll, Section, Skeleton, Text } from '../../components/ui';
+import { FormField } from '../../components/form';
+import { Button, Loaded, SaveButton, Scroll, Section, Skeleton, Text } from '../../components/ui';
 import { useCommand } from '../../hooks/useCommand';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { useList, useRecord } from '../../hooks/useServerData';

@@ -1,6 +1,6 @@
 import type { Screens } from '../../navigation/params';
+import { secondary } from '../../navigation/secondary';
 import { ConversationScreen } from './ConversationScreen';
-import { CustomerScreen } from './CustomerScreen';
 
 export type InboxParams = {
   Conversation: { id: string };
@@ -19,7 +19,7 @@ export const inboxScreens: Screens<InboxParams> = {
   Customer: {
     path: 'conversations/:conversationId/customer',
     title: 'Customer',
-    component: CustomerScreen,
+    component: secondary('CustomerScreen'),
     permission,
   },
 };

@@ -2,17 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { Controller } from 'react-hook-form';
 import { LEAD_STAGES, leadApi, leadInput, leads, type Lead, type LeadStage } from '@support/domain';
 import { STAGE_CHOICES } from '../../components/leads/stages';
-import {
-  Button,
-  Chips,
-  Field,
-  FormField,
-  Loaded,
-  SaveButton,
-  Scroll,
-  Section,
-  Text,
-} from '../../components/ui';
+import { FormField } from '../../components/form';
+import { Button, Chips, Field, Loaded, SaveButton, Scroll, Section, Text } from '../../components/ui';
 import { useCommand } from '../../hooks/useCommand';
 import { useCan } from '../../hooks/useMembership';
 import { useSaveForm } from '../../hooks/useSaveForm';

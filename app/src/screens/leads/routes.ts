@@ -1,6 +1,5 @@
 import type { Screens } from '../../navigation/params';
-import { LeadScreen, NewLeadScreen } from './LeadScreen';
-import { LeadsScreen } from './LeadsScreen';
+import { secondary } from '../../navigation/secondary';
 
 export type LeadParams = {
   Leads: undefined;
@@ -14,10 +13,10 @@ export const leadScreens: Screens<LeadParams> = {
   Leads: {
     path: 'leads',
     title: 'Leads',
-    component: LeadsScreen,
+    component: secondary('LeadsScreen'),
     permission,
     menu: { group: 'Shop', icon: 'person-add-outline' },
   },
-  NewLead: { path: 'leads/new', title: 'New lead', component: NewLeadScreen, permission },
-  Lead: { path: 'leads/:id', title: 'Lead', component: LeadScreen, permission },
+  NewLead: { path: 'leads/new', title: 'New lead', component: secondary('NewLeadScreen'), permission },
+  Lead: { path: 'leads/:id', title: 'Lead', component: secondary('LeadScreen'), permission },
 };

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { apiKeyApi, apiKeyInput, apiKeys, fillPath, orderApi, type ApiKey } from '@support/domain';
 import { CopyField } from '../../components/channels/CopyField';
+import { FormField } from '../../components/form';
 import {
   Button,
-  FormField,
   IconButton,
   Loaded,
   Notice,

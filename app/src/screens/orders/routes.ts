@@ -1,7 +1,6 @@
 import type { Fulfillment } from '@support/domain';
 import type { Screens } from '../../navigation/params';
-import { OrderScreen } from './OrderScreen';
-import { PosScreen } from './PosScreen';
+import { secondary } from '../../navigation/secondary';
 import { webOrderScreens, type WebOrderParams } from './webRoutes';
 
 export type OrdersTabParams = { filter?: 'all' | 'today' | Fulfillment } | undefined;
@@ -9,11 +8,16 @@ export type OrdersTabParams = { filter?: 'all' | 'today' | Fulfillment } | undef
 export type OrderParams = { Order: { id: string }; Pos: undefined } & WebOrderParams;
 
 export const orderScreens: Screens<OrderParams> = {
-  Order: { path: 'orders/:id', title: 'Order', component: OrderScreen, permission: 'orders.read' },
+  Order: {
+    path: 'orders/:id',
+    title: 'Order',
+    component: secondary('OrderScreen'),
+    permission: 'orders.read',
+  },
   Pos: {
     path: 'pos',
     title: 'POS',
-    component: PosScreen,
+    component: secondary('PosScreen'),
     permission: 'pos.sell',
     menu: { group: 'Shop', icon: 'cart-outline' },
   },

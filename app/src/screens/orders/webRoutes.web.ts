@@ -1,11 +1,11 @@
 import type { ScreenSpec } from '../../navigation/params';
-import { ApiKeysScreen } from './ApiKeysScreen';
+import { secondary } from '../../navigation/secondary.web';
 
 export const webOrderScreens: Record<'ApiKeys', ScreenSpec> = {
   ApiKeys: {
     path: 'api-keys',
     title: 'API keys',
-    component: ApiKeysScreen,
+    component: secondary('ApiKeysScreen'),
     permission: 'apiKeys.manage',
     menu: { group: 'Shop', icon: 'key-outline' },
   },

@@ -1,7 +1,8 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { decimalsOf, moneyText, productApi, productForm, products, type Product } from '@support/domain';
-import { Button, FormField, Loaded, SaveButton, Scroll, Section } from '../../components/ui';
+import { FormField } from '../../components/form';
+import { Button, Loaded, SaveButton, Scroll, Section } from '../../components/ui';
 import { useCommand } from '../../hooks/useCommand';
 import { useMembership } from '../../hooks/useMembership';
 import { useSaveForm } from '../../hooks/useSaveForm';

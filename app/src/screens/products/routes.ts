@@ -1,7 +1,5 @@
 import type { Screens } from '../../navigation/params';
-import { EditProductScreen, NewProductScreen } from './ProductFormScreen';
-import { ProductScreen } from './ProductScreen';
-import { ScannerScreen } from './ScannerScreen';
+import { secondary } from '../../navigation/secondary';
 
 export type ProductsTabParams = { filter?: 'all' | 'low-stock' } | undefined;
 
@@ -16,15 +14,25 @@ export const productScreens: Screens<ProductParams> = {
   NewProduct: {
     path: 'products/new',
     title: 'New product',
-    component: NewProductScreen,
+    component: secondary('NewProductScreen'),
     permission: 'products.manage',
   },
-  Product: { path: 'products/:id', title: 'Product', component: ProductScreen, permission: 'products.read' },
+  Product: {
+    path: 'products/:id',
+    title: 'Product',
+    component: secondary('ProductScreen'),
+    permission: 'products.read',
+  },
   EditProduct: {
     path: 'products/:id/edit',
     title: 'Edit product',
-    component: EditProductScreen,
+    component: secondary('EditProductScreen'),
     permission: 'products.manage',
   },
-  Scanner: { path: 'scanner', title: 'Scanner', component: ScannerScreen, permission: 'products.read' },
+  Scanner: {
+    path: 'scanner',
+    title: 'Scanner',
+    component: secondary('ScannerScreen'),
+    permission: 'products.read',
+  },
 };

@@ -5,7 +5,8 @@ import {
   savedReplyInput,
   type SavedReply,
 } from '@support/domain';
-import { Button, FormField, Loaded, SaveButton, Scroll, Section } from '../../components/ui';
+import { FormField } from '../../components/form';
+import { Button, Loaded, SaveButton, Scroll, Section } from '../../components/ui';
 import { useCommand } from '../../hooks/useCommand';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { useRecord } from '../../hooks/useServerData';

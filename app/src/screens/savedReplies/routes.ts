@@ -1,6 +1,5 @@
 import type { Screens } from '../../navigation/params';
-import { SavedRepliesScreen } from './SavedRepliesScreen';
-import { NewSavedReplyScreen, SavedReplyScreen } from './SavedReplyScreen';
+import { secondary } from '../../navigation/secondary';
 
 export type SavedReplyParams = {
   SavedReplies: undefined;
@@ -14,15 +13,20 @@ export const savedReplyScreens: Screens<SavedReplyParams> = {
   SavedReplies: {
     path: 'saved-replies',
     title: 'Saved replies',
-    component: SavedRepliesScreen,
+    component: secondary('SavedRepliesScreen'),
     permission,
     menu: { group: 'Support', icon: 'flash-outline' },
   },
   NewSavedReply: {
     path: 'saved-replies/new',
     title: 'New saved reply',
-    component: NewSavedReplyScreen,
+    component: secondary('NewSavedReplyScreen'),
     permission,
   },
-  SavedReply: { path: 'saved-replies/:id', title: 'Saved reply', component: SavedReplyScreen, permission },
+  SavedReply: {
+    path: 'saved-replies/:id',
+    title: 'Saved reply',
+    component: secondary('SavedReplyScreen'),
+    permission,
+  },
 };

@@ -9,9 +9,9 @@ import {
   type Invitation,
 } from '@support/domain';
 import { CopyField } from '../../components/channels/CopyField';
+import { FormField } from '../../components/form';
 import {
   Button,
-  FormField,
   IconButton,
   Loaded,
   Notice,

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { currencyChoices, timeZoneChoices, workspaceApi, workspaceInput } from '@support/domain';
-import { FormField, SaveButton, Scroll, Section } from '../../components/ui';
-import { FormSelect } from '../../components/workspace/FormSelect';
+import { FormField, FormSelect } from '../../components/form';
+import { SaveButton, Scroll, Section } from '../../components/ui';
 import { useCommand } from '../../hooks/useCommand';
 import { useMembership } from '../../hooks/useMembership';
 import { useSaveForm } from '../../hooks/useSaveForm';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { authApi, PASSWORD_HINT, passwordChangeInput } from '@support/domain';
-import { FormField, SaveButton, Scroll, Section } from '../../components/ui';
+import { FormField } from '../../components/form';
+import { SaveButton, Scroll, Section } from '../../components/ui';
 import { useCommand } from '../../hooks/useCommand';
 import { useSaveForm } from '../../hooks/useSaveForm';
 import { showToast } from '../../stores/feedback';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { timeZoneChoices, workspaceApi, workspaceSettingsInput } from '@support/domain';
-import { FormField, Row, SaveButton, Scroll, Section } from '../../components/ui';
-import { FormSelect } from '../../components/workspace/FormSelect';
+import { FormField, FormSelect } from '../../components/form';
+import { Row, SaveButton, Scroll, Section } from '../../components/ui';
 import { useCommand } from '../../hooks/useCommand';
 import { useMembership } from '../../hooks/useMembership';
 import { useSaveForm } from '../../hooks/useSaveForm';

@@ -1,9 +1,5 @@
 import type { Screens } from '../../navigation/params';
-import { ActivityScreen } from './ActivityScreen';
-import { BillingScreen } from './BillingScreen';
-import { MembersScreen } from './MembersScreen';
-import { PasswordScreen } from './PasswordScreen';
-import { SettingsScreen } from './SettingsScreen';
+import { secondary } from '../../navigation/secondary';
 import { MEMBERS_PATH, type WebWorkspaceParams } from './webParams';
 import { webWorkspaceScreens } from './webRoutes';
 
@@ -21,14 +17,14 @@ export const workspaceScreens: Screens<WorkspaceParams> = {
   Activity: {
     path: 'activity',
     title: 'Activity',
-    component: ActivityScreen,
+    component: secondary('ActivityScreen'),
     permission: 'activity.read',
     menu: { group, icon: 'pulse-outline' },
   },
   Members: {
     path: MEMBERS_PATH,
     title: 'Members',
-    component: MembersScreen,
+    component: secondary('MembersScreen'),
     permission: 'members.view',
     menu: { group, icon: 'people-outline' },
   },
@@ -36,21 +32,21 @@ export const workspaceScreens: Screens<WorkspaceParams> = {
   Billing: {
     path: 'billing',
     title: 'Billing status',
-    component: BillingScreen,
+    component: secondary('BillingScreen'),
     permission: 'billing.read',
     menu: { group, icon: 'card-outline' },
   },
   Settings: {
     path: 'settings',
     title: 'Settings',
-    component: SettingsScreen,
+    component: secondary('SettingsScreen'),
     permission: 'workspace.read',
     menu: { group, icon: 'settings-outline' },
   },
   Password: {
     path: 'settings/password',
     title: 'Change password',
-    component: PasswordScreen,
+    component: secondary('PasswordScreen'),
     permission: 'workspace.read',
   },
 };

@@ -1,0 +1,26 @@
+/** Every screen that answering a customer does not need. The web build loads them after its first paint. */
+export { EditAssistantScreen, NewAssistantScreen } from './ai/AssistantFormScreen';
+export { AssistantScreen } from './ai/AssistantScreen';
+export { AssistantsScreen } from './ai/AssistantsScreen';
+export { EditKnowledgeSourceScreen, NewKnowledgeSourceScreen } from './ai/KnowledgeSourceFormScreen';
+export { KnowledgeSourceScreen } from './ai/KnowledgeSourceScreen';
+export { KnowledgeSourcesScreen } from './ai/KnowledgeSourcesScreen';
+export { ChannelScreen } from './channels/ChannelScreen';
+export { ChannelsScreen } from './channels/ChannelsScreen';
+export { CustomerScreen } from './inbox/CustomerScreen';
+export { LeadScreen, NewLeadScreen } from './leads/LeadScreen';
+export { LeadsScreen } from './leads/LeadsScreen';
+export { OrderScreen } from './orders/OrderScreen';
+export { OrdersScreen } from './orders/OrdersScreen';
+export { PosScreen } from './orders/PosScreen';
+export { EditProductScreen, NewProductScreen } from './products/ProductFormScreen';
+export { ProductScreen } from './products/ProductScreen';
+export { ProductsScreen } from './products/ProductsScreen';
+export { ScannerScreen } from './products/ScannerScreen';
+export { SavedRepliesScreen } from './savedReplies/SavedRepliesScreen';
+export { NewSavedReplyScreen, SavedReplyScreen } from './savedReplies/SavedReplyScreen';
+export { ActivityScreen } from './workspace/ActivityScreen';
+export { BillingScreen } from './workspace/BillingScreen';
+export { MembersScreen } from './workspace/MembersScreen';
+export { PasswordScreen } from './workspace/PasswordScreen';
+export { SettingsScreen } from './workspace/SettingsScreen';
