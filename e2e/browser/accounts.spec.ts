@@ -1,11 +1,8 @@
-import { mkdtempSync, rmSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import AxeBuilder from '@axe-core/playwright';
-import { test as base, type Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 import { jsonClient, visitorOf } from '../support/api';
 import { launchOptions } from '../support/chromium';
-import { expect, shown } from '../support/fixtures';
+import { expect, productTest as test, shown } from '../support/fixtures';
 import {
   OWNER,
   setUpByHttp,
@@ -14,22 +11,10 @@ import {
   signInByHttp,
   signInInBrowser,
 } from '../support/owner';
-import { startProduct, type Program } from '../support/program';
 
 /** A name on the local network, where a browser withholds `crypto.subtle` and secure cookies. */
 const LAN_NAME = 'shop.test';
 
-const test = base.extend<{ server: Program }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-  server: async ({}, use) => {
-    const dataDir = mkdtempSync(join(tmpdir(), 'accounts-'));
-    const server = await startProduct({ DATA_DIR: dataDir });
-    await use(server);
-    await server.stop('SIGKILL');
-    rmSync(dataDir, { recursive: true });
-  },
-  baseURL: ({ server }, use) => use(server.url),
-});
 test.use({
   launchOptions: {
     ...launchOptions,
