@@ -9,7 +9,7 @@ const outDir = join(ROOT, 'dist/phones');
 const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
 
 // With source maps the debug tables stay out of the bytecode, as in an Android release build.
-expoExport(['ios', 'android'], outDir, hasCompiler ? ['--source-maps'] : ['--no-bytecode']);
+expoExport(['ios', 'android'], outDir, { flags: [hasCompiler ? '--source-maps' : '--no-bytecode'] });
 
 for (const platform of ['ios', 'android']) {
   const folder = join(outDir, '_expo/static/js', platform);

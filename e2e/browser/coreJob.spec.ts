@@ -35,7 +35,9 @@ async function connectChatWithAssistant(page: Page): Promise<string> {
 /** The body of every REST answer and socket frame that a page receives. */
 function overhear(page: Page): () => Promise<string> {
   const received: Promise<string>[] = [];
-  page.on('websocket', (socket) => socket.on('framereceived', ({ payload }) => received.push(Promise.resolve(String(payload)))));
+  page.on('websocket', (socket) =>
+    socket.on('framereceived', ({ payload }) => received.push(Promise.resolve(String(payload)))),
+  );
   page.on('response', (response) => {
     if (response.request().resourceType() === 'fetch') received.push(response.text().catch(() => ''));
   });
