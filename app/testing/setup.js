@@ -33,3 +33,4 @@ function mute(level, phrase) {
 mute('error', 'not wrapped in act');
 // From React Navigation's stack, at every launch.
 mute('warn', 'InteractionManager has been deprecated');
+mute('info', 'Order alerts are registered');
