@@ -1,6 +1,7 @@
 import { cpSync } from 'node:fs';
 import { join } from 'node:path';
 import { build } from 'esbuild';
+import manifest from '../../package.json' with { type: 'json' };
 import { ROOT, type Part } from './part';
 
 export const server: Part = {
@@ -11,8 +12,8 @@ export const server: Part = {
     await build({
       absWorkingDir: ROOT,
       entryPoints: ['server/src/main.ts'],
-      alias: { '@support/domain': './domain/src/index.ts' },
-      packages: 'external',
+      // The rest are bundled: they come as hundreds of small files, which Node is slow to load.
+      external: Object.keys(manifest.dependencies),
       bundle: true,
       splitting: true,
       format: 'esm',
