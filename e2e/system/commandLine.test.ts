@@ -1,7 +1,7 @@
 import { readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import Database from 'better-sqlite3';
-import { describe, expect, it, onTestFinished } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { jsonClient } from '../support/api';
 import { newPostgresDatabase, runCommandLine, scratchFolder, serveForTest } from '../support/commandLine';
 import { OWNER, setUpByHttp, signInByHttp } from '../support/owner';

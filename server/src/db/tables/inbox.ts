@@ -1,3 +1,4 @@
+import type { Generated } from 'kysely';
 import type { Attachment, Channel, Conversation, Customer, Message, SavedReply } from '@support/domain';
 import type { Json, RecordRow, WorkspaceRow } from './columns';
 
@@ -19,7 +20,7 @@ export interface InboxTables {
     original: string | null;
   };
   /** One for each message or note, and one with `seq` 0 for the customer's details and the subject. */
-  searchEntries: { conversationId: string; seq: number; terms: string };
+  searchEntries: { id: Generated<number>; conversationId: string; seq: number; terms: string };
   attachments: WorkspaceRow & {
     conversationId: string;
     /** Null until a message carries it. */
