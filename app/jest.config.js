@@ -23,4 +23,9 @@ const project = (platform) => ({
   moduleNameMapper: { '^axios$': require.resolve('axios/dist/node/axios.cjs') },
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 120_000, maxWorkers: 2 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  // In a fresh clone the first test compiles the whole app, which takes a minute or two.
+  testTimeout: 300_000,
+  maxWorkers: 2,
+};

@@ -8,9 +8,15 @@ export function appForFile() {
   const standIn = standInForFile();
   let running;
 
+  function quit() {
+    phone.quitApp();
+    running?.unmount();
+    running = undefined;
+  }
+
   /** A cold start: every module is loaded anew, and only what the phone stored is left. */
   async function launch({ link = null, prepare } = {}) {
-    running?.unmount();
+    quit();
     jest.resetModules();
     const { configure, fireEvent, render, waitFor } = require('@testing-library/react-native/pure');
     require('@testing-library/react-native/build/matchers/extend-expect');
@@ -54,9 +60,6 @@ export function appForFile() {
     phone.stored.set('serverAddress', standIn.url);
     phone.setConnected(true);
   });
-  afterEach(() => {
-    running?.unmount();
-    running = undefined;
-  });
+  afterEach(quit);
   return { standIn, launch, signIn };
 }

@@ -4,11 +4,24 @@ const state = (globalThis.phoneState ??= {
   secure: new Map(),
   isConnected: true,
   listeners: new Set(),
+  quits: 0,
 });
+
+const quitsAtLaunch = state.quits;
+
+/** An app that was quit writes nothing more. Here its timers and requests would run on into the next launch. */
+const whileRunning =
+  (write) =>
+  async (...args) =>
+    void (state.quits === quitsAtLaunch && write(...args));
 
 export const phone = {
   stored: state.stored,
   secure: state.secure,
+  quitApp() {
+    state.quits += 1;
+    state.listeners.clear();
+  },
   setConnected(isConnected) {
     state.isConnected = isConnected;
     for (const listener of state.listeners) listener({ isConnected });
@@ -17,14 +30,14 @@ export const phone = {
 
 export const asyncStorage = {
   getItem: async (key) => state.stored.get(key) ?? null,
-  setItem: async (key, value) => void state.stored.set(key, value),
-  removeItem: async (key) => void state.stored.delete(key),
+  setItem: whileRunning((key, value) => state.stored.set(key, value)),
+  removeItem: whileRunning((key) => state.stored.delete(key)),
 };
 
 export const secureStore = {
   getItemAsync: async (key) => state.secure.get(key) ?? null,
-  setItemAsync: async (key, value) => void state.secure.set(key, value),
-  deleteItemAsync: async (key) => void state.secure.delete(key),
+  setItemAsync: whileRunning((key, value) => state.secure.set(key, value)),
+  deleteItemAsync: whileRunning((key) => state.secure.delete(key)),
 };
 
 export const netInfo = {
