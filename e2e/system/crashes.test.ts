@@ -87,11 +87,12 @@ it.each([
       }),
     ]);
     const drafted = async () => (await owner.get('')).creditsUsed;
+    const closely = { ...PATIENCE, interval: 10 };
     for (let kill = 0; kill < kills; kill += 1) {
       // Each kill waits until deliveries and drafts are flowing again, and then strikes at a varying moment.
       const [posts, drafts] = [gateway.received.length, await persist(drafted)];
-      await expect.poll(() => gateway.received.length, { interval: 10 }).toBeGreaterThan(posts + 1);
-      await expect.poll(drafted, { interval: 10 }).toBeGreaterThan(drafts);
+      await expect.poll(() => gateway.received.length, closely).toBeGreaterThan(posts + 1);
+      await expect.poll(drafted, closely).toBeGreaterThan(drafts);
       await sleep((kill * 7) % 30);
       await restart('SIGKILL');
     }
