@@ -13,10 +13,10 @@ export async function up(db: Kysely<unknown>): Promise<void> {
     .addColumn('channelId', types.id, partOf('channels'))
     .addColumn('conversationId', types.id, partOf('conversations'))
     .addColumn('seq', 'integer', required)
-    .addColumn('isUnderWay', 'boolean', required)
+    .addColumn('stage', 'text', required)
     .execute();
-  await index('outbox', ['channelId', 'isUnderWay', 'id']).execute();
-  await index('outbox', ['conversationId']).execute();
+  await index('outbox', ['channelId', 'stage', 'id']).execute();
+  await index('outbox', ['conversationId', 'seq']).execute();
 
   await table('receipts').addColumn('channelId', types.id, partOf('channels')).execute();
 

@@ -3,8 +3,14 @@ import type { Json, WorkspaceRow } from './columns';
 export interface ChannelTables {
   /** `id` is the channel's. The secret is a mailbox's password or a gateway's signing secret. */
   channelSettings: WorkspaceRow & { settings: Json<object>; sealedSecret: string };
-  /** Replies that wait for their channel. `id` is the message's; one that is under way has a job. */
-  outbox: WorkspaceRow & { channelId: string; conversationId: string; seq: number; isUnderWay: boolean };
+  /** Replies that wait for their channel. `id` is the message's. */
+  outbox: WorkspaceRow & {
+    channelId: string;
+    conversationId: string;
+    seq: number;
+    /** Behind another reply of its conversation, ready for a free lane, or under way as a job. */
+    stage: 'behind' | 'ready' | 'underWay';
+  };
   /** What a channel has already brought in. `id` is a hash of the channel's id and the item's own. */
   receipts: { id: string; channelId: string };
   /** How far a mailbox has been read, and by which server. `id` is the channel's. */

@@ -17,45 +17,61 @@ export const deliverReply = defineJob<Delivery>('reply.deliver');
 
 export const LANES_PER_CHANNEL = 4;
 
-async function startNext(tx: Tx, channelId: string): Promise<void> {
-  const { db } = tx;
-  // Commands take turns here. Locking the channel itself could deadlock with those that go on to a conversation.
+/** Commands take turns here. Locking the channel itself could deadlock with those that go on to a conversation. */
+async function lockOutbox({ db }: Tx, channelId: string): Promise<void> {
   await db.selectFrom('channelSettings').select('id').where('id', '=', channelId).forUpdate().execute();
+}
 
-  const ofChannel = db.selectFrom('outbox').where('channelId', '=', channelId);
-  const underWay = await ofChannel.select('id').where('isUnderWay', '=', true).execute();
+function firstOf({ db }: Tx, conversationId: string) {
+  return db
+    .selectFrom('outbox')
+    .select('id')
+    .where('conversationId', '=', conversationId)
+    .orderBy('seq')
+    .limit(1);
+}
+
+async function fillLanes(tx: Tx, channelId: string): Promise<void> {
+  const ofChannel = tx.db.selectFrom('outbox').where('channelId', '=', channelId);
+  const underWay = await ofChannel.select('id').where('stage', '=', 'underWay').execute();
   const next = await ofChannel
     .select(['id', 'channelId', 'conversationId'])
-    .where('isUnderWay', '=', false)
-    .where(({ not, exists, selectFrom }) =>
-      not(
-        exists(
-          selectFrom('outbox as ahead')
-            .select('ahead.id')
-            .whereRef('ahead.conversationId', '=', 'outbox.conversationId')
-            .where((eb) => eb('ahead.isUnderWay', '=', true).or('ahead.seq', '<', eb.ref('outbox.seq'))),
-        ),
-      ),
-    )
+    .where('stage', '=', 'ready')
     .orderBy('id')
     .limit(Math.max(0, LANES_PER_CHANNEL - underWay.length))
     .execute();
 
   for (const delivery of next) {
-    await db.updateTable('outbox').set('isUnderWay', true).where('id', '=', delivery.id).execute();
+    await tx.db.updateTable('outbox').set('stage', 'underWay').where('id', '=', delivery.id).execute();
     await tx.enqueue(deliverReply, delivery);
   }
 }
 
 export async function queueDelivery(tx: Tx, delivery: Delivery): Promise<void> {
-  const { seq } = await getCustomerMessage(tx, delivery.conversationId, delivery.id);
-  const row = { ...delivery, workspaceId: tx.workspaceId, seq, isUnderWay: false };
-  await tx.db.insertInto('outbox').values(row).execute();
-  await startNext(tx, delivery.channelId);
+  const { id, channelId, conversationId } = delivery;
+  const { seq } = await getCustomerMessage(tx, conversationId, id);
+  await lockOutbox(tx, channelId);
+  const ahead = await firstOf(tx, conversationId).executeTakeFirst();
+  await tx.db
+    .insertInto('outbox')
+    .values({ ...delivery, workspaceId: tx.workspaceId, seq, stage: ahead ? 'behind' : 'ready' })
+    .execute();
+  await fillLanes(tx, channelId);
 }
 
-export async function finishDelivery(tx: Tx, { id, channelId }: Delivery, failureReason: string | null) {
+export async function finishDelivery(
+  tx: Tx,
+  delivery: Delivery,
+  failureReason: string | null,
+): Promise<void> {
+  const { id, channelId, conversationId } = delivery;
   await settleDelivery(tx, id, failureReason);
+  await lockOutbox(tx, channelId);
   await tx.db.deleteFrom('outbox').where('id', '=', id).execute();
-  await startNext(tx, channelId);
+  await tx.db
+    .updateTable('outbox')
+    .set('stage', 'ready')
+    .where('id', '=', firstOf(tx, conversationId))
+    .execute();
+  await fillLanes(tx, channelId);
 }
