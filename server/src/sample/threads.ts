@@ -36,7 +36,7 @@ const WAITING_ON_A_SUGGESTION = [
     'Ines Duarte',
     4,
     undefined,
-    asks('Hi! The ceramic pot I ordered is too big for my shelf. Can I still return it for a refund?'),
+    asks('Hi! The ceramic pot I ordered is too big for my shelf. Can I still return it?'),
   ),
   thread(null, 17, undefined, asks('How much is shipping, and how long does it take?')),
   thread(

@@ -14,6 +14,7 @@ describe('the sample shop’s assistant', () => {
 
   it.each([
     ['Can I return a pot I bought last week?', 'within 30 days of delivery'],
+    ['Hi! The ceramic pot I ordered is too big for my shelf. Can I still return it?', 'prepaid return label'],
     ['Can I retrun a plant?', 'within 30 days of delivery'],
     ['When do I get my money back?', 'within 5 working days'],
     ['My monstera arrived with a broken stem :(', 'send us a photo'],

@@ -75,7 +75,8 @@ export function findAnswers(library: Library, text: string): Map<KnowledgePassag
   const { answer } = rank(library, text);
   const questions = sentencesOf(text).filter(isQuestion).slice(0, MAX_PARTS);
   const parts = new Map<KnowledgePassage, string>();
-  for (const question of questions.length > 1 ? questions : []) {
+  // A lone question is tried by itself only when the story around it hid the match.
+  for (const question of questions.length > 1 || !answer ? questions : []) {
     const passage = rank(library, question).answer;
     if (passage) parts.set(passage, `${parts.get(passage) ?? ''} ${question}`);
   }
