@@ -31,5 +31,5 @@ export function CopyField({ label, value, hint, onCopy }: CopyFieldProps) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingEnd: 0 },
-  value: { flex: 1, paddingVertical: space.sm },
+  value: { flex: 1, minWidth: 0, paddingVertical: space.sm },
 });

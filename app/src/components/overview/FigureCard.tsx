@@ -1,5 +1,5 @@
-import { StyleSheet, View } from 'react-native';
-import { space, type ColorName } from '../../theme';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { layout, space, typeScale, type ColorName } from '../../theme';
 import { Card, Icon, Text, type IconName } from '../ui';
 
 export interface FigureCardProps {
@@ -11,8 +11,18 @@ export interface FigureCardProps {
   onPress?(): void;
 }
 
+/** Of the font's size. */
+const DIGIT_WIDTH = 0.62;
+
+/** Keeps the figure on one line, in a card that is half a column wide. */
+function useFittingSize(figure = '–'): number {
+  const { width, fontScale } = useWindowDimensions();
+  const room = (Math.min(width, layout.readingColumn) - space.md) / 2 - 3 * space.gutter;
+  return Math.min(typeScale.figure.fontSize, room / (figure.length * DIGIT_WIDTH * fontScale));
+}
+
 export function FigureCard({ label, figure, icon, accent = 'muted', onPress }: FigureCardProps) {
-  const isLong = (figure?.length ?? 0) > 7;
+  const fontSize = useFittingSize(figure);
   return (
     <Card label={`${label}: ${figure ?? 'loading'}`} onPress={onPress} style={styles.card}>
       <View style={styles.top}>
@@ -20,7 +30,7 @@ export function FigureCard({ label, figure, icon, accent = 'muted', onPress }: F
         {onPress && <Icon name="chevron-forward" size={16} color="edge" />}
       </View>
       <View>
-        <Text variant="figure" color={figure === undefined ? 'edge' : 'ink'} style={isLong && styles.long}>
+        <Text variant="figure" color={figure === undefined ? 'edge' : 'ink'} style={{ fontSize }}>
           {figure ?? '–'}
         </Text>
         <Text variant="secondary" color="muted">
@@ -34,5 +44,4 @@ export function FigureCard({ label, figure, icon, accent = 'muted', onPress }: F
 const styles = StyleSheet.create({
   card: { flexBasis: '40%', flexGrow: 1, minHeight: 120, justifyContent: 'space-between', gap: space.xs },
   top: { flexDirection: 'row', justifyContent: 'space-between' },
-  long: { fontSize: 22 },
 });
