@@ -111,6 +111,26 @@ test('a wide window shows list and thread side by side, and its link works on a 
   await expect(conversationRows(page)).toBeVisible();
 });
 
+test('Back from a screen that was opened by its link goes to that screen’s area', async ({
+  page,
+  standIn,
+}) => {
+  const manager = await apiAs(standIn.url, 'manager');
+  const firstOf = async (list) => `${list}/${(await manager.get(`/${list}`)).items[0].id}`;
+  await signIn(page, 'manager');
+
+  for (const [path, area] of [
+    [await firstOf('conversations'), 'Inbox'],
+    [await firstOf('orders'), 'Orders'],
+    [await firstOf('products'), 'Products'],
+    ['channels', 'More'],
+  ]) {
+    await page.goto(`${standIn.url}/app/${path}`);
+    await page.getByRole('button', { name: 'Back' }).click();
+    await expect(tab(page, area)).toHaveAttribute('aria-selected', 'true');
+  }
+});
+
 test('a change of role closes what it forbids, and removal closes the workspace, both live', async ({
   page,
   standIn,

@@ -43,8 +43,10 @@ export interface ScreenSpec<Params = never> {
   /** For the browser's tab, and the More menu. */
   title: string;
   component: (props: { route: { params: Params } }) => ReactNode;
-  /** Without it the screen does not exist for the member: it closes, and its link leads to Overview. */
+  /** Without it the screen does not exist for the member: it closes, and its link leads to an area. */
   permission: Permission;
+  /** Where Back goes when the screen was opened by its link. The default is More. */
+  area?: keyof TabParams;
   menu?: { group: (typeof MENU_GROUPS)[number]; icon: IconName };
 }
 

@@ -7,19 +7,19 @@ export type InboxParams = {
   Customer: { conversationId: string };
 };
 
-const permission = 'conversations.work';
+const inInbox = { permission: 'conversations.work', area: 'Inbox' } as const;
 
 export const inboxScreens: Screens<InboxParams> = {
   Conversation: {
     path: 'conversations/:id',
     title: 'Conversation',
     component: ConversationScreen,
-    permission,
+    ...inInbox,
   },
   Customer: {
     path: 'conversations/:conversationId/customer',
     title: 'Customer',
     component: secondary('CustomerScreen'),
-    permission,
+    ...inInbox,
   },
 };

@@ -13,6 +13,7 @@ export const orderScreens: Screens<OrderParams> = {
     title: 'Order',
     component: secondary('OrderScreen'),
     permission: 'orders.read',
+    area: 'Orders',
   },
   Pos: {
     path: 'pos',

@@ -16,23 +16,27 @@ export const productScreens: Screens<ProductParams> = {
     title: 'New product',
     component: secondary('NewProductScreen'),
     permission: 'products.manage',
+    area: 'Products',
   },
   Product: {
     path: 'products/:id',
     title: 'Product',
     component: secondary('ProductScreen'),
     permission: 'products.read',
+    area: 'Products',
   },
   EditProduct: {
     path: 'products/:id/edit',
     title: 'Edit product',
     component: secondary('EditProductScreen'),
     permission: 'products.manage',
+    area: 'Products',
   },
   Scanner: {
     path: 'scanner',
     title: 'Scanner',
     component: secondary('ScannerScreen'),
     permission: 'products.read',
+    area: 'Products',
   },
 };
