@@ -11,7 +11,6 @@ import { newId, nextVersion } from '../../db';
 import { recordActivity } from '../activity';
 import { COLUMNS, selectSavedReplies } from './queries';
 
-export const savedReplySaved = defineSignal<SavedReply>('savedReply.saved');
 export const savedReplyDeleted = defineSignal<Removal>('savedReply.deleted');
 
 const toRow = ({ title, body }: SavedReplyInput) => ({
@@ -26,7 +25,6 @@ function logChange(tx: Tx, verb: string, { id, title }: SavedReply): Promise<voi
 
 async function announce(tx: Tx, verb: string, reply: SavedReply): Promise<SavedReply> {
   await logChange(tx, verb, reply);
-  await tx.raise(savedReplySaved, reply);
   tx.emit(savedReplyUpdated, reply);
   return reply;
 }

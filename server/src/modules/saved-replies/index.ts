@@ -4,7 +4,7 @@ import type { Module } from '../../module';
 import { createSavedReply, deleteSavedReply, updateSavedReply } from './commands';
 import { getSavedReply, listSavedReplies } from './queries';
 
-export { createSavedReply, savedReplyDeleted, savedReplySaved } from './commands';
+export { createSavedReply, savedReplyDeleted } from './commands';
 
 export const savedRepliesModule: Module = {
   routes: [
