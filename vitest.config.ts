@@ -2,14 +2,20 @@ import { defineConfig } from 'vitest/config';
 
 const slowMachine = { testTimeout: 30_000, hookTimeout: 60_000, expect: { poll: { timeout: 15_000 } } };
 
+/** Each file starts its own server and database, so files can share a worker's loaded modules. */
+const project = (name: string, folders: string[]) => ({
+  test: { name, include: folders.map((folder) => `${folder}/**/*.test.ts`), isolate: false, ...slowMachine },
+});
+
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
-      { test: { name: 'domain', include: ['domain/**/*.test.ts', 'widget/**/*.test.ts'] } },
+      project('domain', ['domain', 'widget']),
       // Runs on SQLite, and again on PostgreSQL when TEST_DATABASE_URL is set.
-      { test: { name: 'server', include: ['server/**/*.test.ts', 'e2e/node/**/*.test.ts'], ...slowMachine } },
+      project('server', ['server', 'e2e/node']),
       // Needs PostgreSQL, Dovecot or the built program.
-      { test: { name: 'system', include: ['e2e/system/**/*.test.ts'], ...slowMachine } },
+      project('system', ['e2e/system']),
     ],
   },
 });
