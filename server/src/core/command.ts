@@ -1,15 +1,33 @@
-import { newId } from '../db';
+import { isDeadlock, newId } from '../db';
 import { rooms } from './rooms';
 import type { Scope, Tx } from './scope';
+
+const MAX_TRIES = 3;
 
 /**
  * Runs `work` as one transaction. Its events, and the waking of its jobs, wait for the commit.
  * Inside it use only `tx.db`, and make no network call: on SQLite everything else waits meanwhile.
+ * When PostgreSQL undoes it to end a deadlock, it runs again.
  */
 export async function runCommand<S extends Scope, Result>(
   scope: S,
   work: (tx: S & Tx) => Promise<Result>,
   now = new Date().toISOString(),
+): Promise<Result> {
+  for (let tries = 1; ; tries += 1) {
+    try {
+      return await transact(scope, work, now);
+    } catch (error) {
+      if (!isDeadlock(error) || tries === MAX_TRIES) throw error;
+      scope.services.log.warn({ err: error }, 'A command met a deadlock and runs again');
+    }
+  }
+}
+
+async function transact<S extends Scope, Result>(
+  scope: S,
+  work: (tx: S & Tx) => Promise<Result>,
+  now: string,
 ): Promise<Result> {
   const { services, workspaceId } = scope;
   const actions: (() => void)[] = [];

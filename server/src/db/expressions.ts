@@ -13,8 +13,3 @@ export function matchesSearch(column: string, query: string | undefined): Expres
   );
   return sql<SqlBool>`(${sql.join([sql`true`, ...tests], sql` and `)})`;
 }
-
-export function isUniqueViolation(error: unknown): boolean {
-  const code = error instanceof Error && 'code' in error ? error.code : undefined;
-  return code === '23505' || code === 'SQLITE_CONSTRAINT_UNIQUE' || code === 'SQLITE_CONSTRAINT_PRIMARYKEY';
-}

@@ -1,4 +1,5 @@
-export { isUniqueViolation, matchesSearch, newId, nextVersion } from './expressions';
+export { isDeadlock, isUniqueViolation } from './errors';
+export { matchesSearch, newId, nextVersion } from './expressions';
 export { migrate } from './migrate';
 export { isPostgres, openDatabase, type Database, type Db } from './open';
 export { fetchPage, mapPage, pageById } from './paging';

@@ -46,10 +46,12 @@ function translating(statement: Database.Statement<unknown[], unknown[]>): Sqlit
   };
 }
 
-/** SQLite has one writer at a time, so `forUpdate()` and `skipLocked()` have nothing to do. */
+const LOCK_CLAUSES = new Set<SelectModifierNode['modifier']>(['ForUpdate', 'ForNoKeyUpdate', 'SkipLocked']);
+
+/** SQLite has one writer at a time, so row locks have nothing to do. */
 class LocklessCompiler extends SqliteQueryCompiler {
   protected override visitSelectModifier(node: SelectModifierNode): void {
-    if (node.modifier !== 'ForUpdate' && node.modifier !== 'SkipLocked') super.visitSelectModifier(node);
+    if (!LOCK_CLAUSES.has(node.modifier)) super.visitSelectModifier(node);
   }
 }
 

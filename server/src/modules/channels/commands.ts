@@ -3,7 +3,7 @@ import { channelUpdated, type Channel, type ChannelChange } from '@support/domai
 import { defineSignal, found, type Tx } from '../../core';
 import { newId, nextVersion, type Tables } from '../../db';
 import { recordActivity } from '../activity';
-import { toChannel, type ChannelRow } from './queries';
+import { selectChannels, toChannel, type ChannelRow } from './queries';
 
 /** Raised when a member connects or changes a channel, once its settings are stored. */
 export const channelSaved = defineSignal<ChannelRow>('channel.saved');
@@ -11,17 +11,18 @@ export const channelSaved = defineSignal<ChannelRow>('channel.saved');
 /** Stores a channel's checked settings. */
 export type StoreSettings = (tx: Tx, channelId: string) => Promise<void>;
 
-const channelOf = ({ db, workspaceId }: Tx, id: string) =>
-  db.updateTable('channels').where('workspaceId', '=', workspaceId).where('id', '=', id).returningAll();
-
-/** An empty update, because `forUpdate()` would also stall every write to a row that refers to the channel. */
 export async function lockChannel(tx: Tx, id: string): Promise<ChannelRow> {
-  const query = channelOf(tx, id).set((eb) => ({ label: eb.ref('label') }));
+  const query = selectChannels(tx).where('id', '=', id).forNoKeyUpdate();
   return found(await query.executeTakeFirst(), 'Channel');
 }
 
-const changing = (tx: Tx, id: string, patch: Updateable<Tables['channels']>) =>
-  channelOf(tx, id).set({ ...patch, version: nextVersion });
+const changing = ({ db, workspaceId }: Tx, id: string, patch: Updateable<Tables['channels']>) =>
+  db
+    .updateTable('channels')
+    .set({ ...patch, version: nextVersion })
+    .where('workspaceId', '=', workspaceId)
+    .where('id', '=', id)
+    .returningAll();
 
 async function announce(tx: Tx, verb: string, channel: ChannelRow): Promise<ChannelRow> {
   const summary = `${tx.actor.name} ${verb} the channel “${channel.label}”`;

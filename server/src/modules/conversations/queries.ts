@@ -57,7 +57,7 @@ export async function lockConversations(query: ConversationQuery): Promise<Conve
   const locked = await inLockOrder
     .clearSelect()
     .select('conversations.id')
-    .forUpdate('conversations')
+    .forNoKeyUpdate('conversations')
     .execute();
   const ids = new Set(locked.map(({ id }) => id));
   return (await inLockOrder.execute()).filter(({ id }) => ids.has(id)).map(toConversation);

@@ -38,7 +38,7 @@ export async function createCustomer(
 
 export async function updateCustomer(tx: Tx, id: string, patch: CustomerInput): Promise<Customer> {
   const current = found(
-    await selectCustomers(tx).where('id', '=', id).forUpdate().executeTakeFirst(),
+    await selectCustomers(tx).where('id', '=', id).forNoKeyUpdate().executeTakeFirst(),
     'Customer',
   );
   const keepsEmail = patch.email === undefined || patch.email === current.email;

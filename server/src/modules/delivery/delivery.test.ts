@@ -44,6 +44,17 @@ describe('delivery', () => {
     expect(new Set(gateway.received.slice(0, 3).map(({ headers }) => headers['webhook-id'])).size).toBe(1);
   });
 
+  it('sends each reply once while more are being written to the same conversation', async () => {
+    const { gateway, reply, texts, newest } = await arrange();
+    const messages = await gateway.customerWrites('ines');
+    const bodies = Array.from({ length: 40 }, (_, at) => `Reply ${at}`);
+
+    await Promise.all(bodies.map((body) => reply(messages, body)));
+    await expect.poll(() => newest(messages)).toMatchObject({ sendState: 'sent' });
+
+    expect(texts().sort()).toEqual(bodies.sort());
+  });
+
   it.each([422, 302])('fails a reply at once on a %i, and goes on to the next', async (status) => {
     const { gateway, agent, manager, reply, texts, newest } = await arrange();
     const messages = await gateway.customerWrites('ines');

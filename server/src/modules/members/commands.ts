@@ -56,7 +56,7 @@ async function lockOwners(tx: Tx): Promise<string[]> {
     .where('workspaceId', '=', tx.workspaceId)
     .where('role', '=', 'owner')
     .orderBy('id')
-    .forUpdate()
+    .forNoKeyUpdate()
     .execute();
   const ids = owners.map(({ id }) => id);
   if (!ids.includes(tx.actor.id)) throw forbidden();

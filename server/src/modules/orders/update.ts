@@ -62,7 +62,10 @@ function describe(step: Step, number: string): string {
 }
 
 export async function updateOrder(tx: Tx, id: string, patch: OrderPatch): Promise<Order> {
-  const current = found(await selectOrders(tx).where('id', '=', id).forUpdate().executeTakeFirst(), 'Order');
+  const current = found(
+    await selectOrders(tx).where('id', '=', id).forNoKeyUpdate().executeTakeFirst(),
+    'Order',
+  );
   const steps = stepsOf(current, patch);
   if (steps.length === 0) return current;
 

@@ -19,7 +19,7 @@ export function perAddress(hourly: number): RouteShorthandOptions {
 /** Counts a message or upload against its visitor, whose row stays locked until `tx` ends. */
 export async function countWrite(tx: Tx) {
   const query = tx.db.selectFrom('visitors').selectAll().where('id', '=', tx.actor.id);
-  const visitor = found(await query.forUpdate().executeTakeFirst(), 'Visitor');
+  const visitor = found(await query.forNoKeyUpdate().executeTakeFirst(), 'Visitor');
   const isSameBurst = Date.parse(tx.now) - Date.parse(visitor.burstStartedAt) < BURST_MS;
   if (isSameBurst && visitor.burstSize >= WRITES_PER_BURST) {
     const message = `You can send ${WRITES_PER_BURST} messages a minute. Wait a moment and try again.`;

@@ -55,7 +55,7 @@ export async function updateWorkspace(
   { enabledFeatures, ...patch }: WorkspacePatch,
 ): Promise<Workspace> {
   const update = tx.db.updateTable('workspaces').where('id', '=', tx.workspaceId).returningAll();
-  // An update locks the row as `forUpdate()` would, without also holding up every insert that refers to it.
+  // Raising the version also locks the row.
   const before = await update.set({ version: nextVersion }).executeTakeFirstOrThrow();
   const features = FEATURES.filter((feature) =>
     (enabledFeatures ?? before.enabledFeatures).includes(feature),
