@@ -38,12 +38,12 @@ function matching({ db, workspaceId }: Scope, filter: OrderFilter) {
     matches = matches.where('createdAt', '>=', start).where('createdAt', '<', end);
   }
   if (customerId || customerEmail) {
-    // A union, because for an `or` SQLite passes over both indexes and reads every order.
+    // A union inside a select, because for an `or` or a bare union SQLite reads every order.
     const places = inWorkspace.select(['createdAt', 'id']);
     const bought = places
       .where('customerId', '=', customerId ?? null)
       .unionAll(places.where('customerEmail', '=', customerEmail ?? null));
-    matches = matches.where(sql<SqlBool>`("createdAt", id) in ${bought}`);
+    matches = matches.where(sql<SqlBool>`("createdAt", id) in (select * from ${bought} as bought)`);
   }
   return matches;
 }
