@@ -3,6 +3,7 @@ import { FEATURE_NAMES, FEATURES, workspaceUpdated, type Workspace } from '@supp
 import { defineSignal, readmit, rooms, type Tx } from '../../core';
 import { nextVersion } from '../../db';
 import { recordActivity } from '../activity';
+import { lockWorkspace } from './queries';
 
 type WorkspacePatch = Partial<Pick<Workspace, 'name' | 'timeZone' | 'enabledFeatures' | 'creditsTotal'>>;
 
@@ -54,14 +55,15 @@ export async function updateWorkspace(
   tx: Tx,
   { enabledFeatures, ...patch }: WorkspacePatch,
 ): Promise<Workspace> {
-  const update = tx.db.updateTable('workspaces').where('id', '=', tx.workspaceId).returningAll();
-  // Raising the version also locks the row.
-  const before = await update.set({ version: nextVersion }).executeTakeFirstOrThrow();
+  const before = await lockWorkspace(tx);
   const features = FEATURES.filter((feature) =>
     (enabledFeatures ?? before.enabledFeatures).includes(feature),
   );
-  const after = await update
-    .set({ ...patch, enabledFeatures: JSON.stringify(features) })
+  const after = await tx.db
+    .updateTable('workspaces')
+    .set({ ...patch, enabledFeatures: JSON.stringify(features), version: nextVersion })
+    .where('id', '=', tx.workspaceId)
+    .returningAll()
     .executeTakeFirstOrThrow();
 
   const featureChanges = describeFeatureChanges(before, after);

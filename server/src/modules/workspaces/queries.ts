@@ -1,9 +1,24 @@
 import type { Membership, Page, Workspace } from '@support/domain';
-import { notFound, signedOut, type Admission, type Runtime, type Scope, type SignIn } from '../../core';
+import {
+  notFound,
+  signedOut,
+  type Admission,
+  type Runtime,
+  type Scope,
+  type SignIn,
+  type Tx,
+} from '../../core';
 import { liveSession } from '../auth';
 
-export function getWorkspace({ db, workspaceId }: Scope): Promise<Workspace> {
-  return db.selectFrom('workspaces').selectAll().where('id', '=', workspaceId).executeTakeFirstOrThrow();
+const selectWorkspace = ({ db, workspaceId }: Scope) =>
+  db.selectFrom('workspaces').selectAll().where('id', '=', workspaceId);
+
+export function getWorkspace(scope: Scope): Promise<Workspace> {
+  return selectWorkspace(scope).executeTakeFirstOrThrow();
+}
+
+export function lockWorkspace(tx: Tx): Promise<Workspace> {
+  return selectWorkspace(tx).forNoKeyUpdate().executeTakeFirstOrThrow();
 }
 
 export async function listMemberships({ db, user }: Runtime & SignIn): Promise<Page<Membership>> {
