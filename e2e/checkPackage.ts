@@ -26,10 +26,8 @@ const env = {
   ASSETS_DIR: undefined,
   DATABASE_URL: undefined,
   DATA_DIR: join(dir, 'data'),
-  // Where SQLite has to be compiled: against this Node's own headers, and unoptimised, which is much quicker.
+  // Where SQLite has to be compiled, it is against this Node's own headers.
   npm_config_nodedir: existsSync(join(NODE_HOME, 'include/node')) ? NODE_HOME : undefined,
-  CFLAGS: '-O0',
-  CXXFLAGS: '-O0',
   JOBS: 'max',
 };
 
